@@ -1,0 +1,1 @@
+export const exportSheet = {} as const;

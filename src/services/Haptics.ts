@@ -1,0 +1,5 @@
+export type HapticPattern = 'mark' | 'refusal' | 'sessionEnd';
+
+export interface Haptics {
+  playHaptic(pattern: HapticPattern): void;
+}

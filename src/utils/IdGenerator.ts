@@ -1,0 +1,7 @@
+import { v4 as createUuid } from 'uuid';
+
+export interface IdGenerator {
+  createId(): string;
+}
+
+export const uuidGenerator: IdGenerator = { createId: () => createUuid() };
