@@ -1,5 +1,36 @@
 import { z } from 'zod';
 
+/** The evidence behind a start time. `header…` are the readings of the `mvhd` creation time. */
+const startTimeSourceSchema = z.enum([
+  'gps',
+  'fileName',
+  'captureDate',
+  'exifLocal',
+  'headerStartUtc',
+  'headerStartLocal',
+  'headerEndUtc',
+  'headerEndLocal',
+  'photoLibrary',
+]);
+export type StartTimeSource = z.infer<typeof startTimeSourceSchema>;
+
+const startTimeCandidateSchema = z.object({
+  startTime: z.iso.datetime(),
+  source: startTimeSourceSchema,
+});
+export type StartTimeCandidate = z.infer<typeof startTimeCandidateSchema>;
+
+/** One of the files into which a GoPro splits a recording. */
+const chapterSchema = z.object({
+  /** Equal for all chapters of one recording. */
+  recordingId: z.string(),
+  /** Zero-based. Null when the system picker replaced the file name. */
+  index: z.int().nonnegative().nullable(),
+  /** Duration of the earlier chapters, already included in the header candidates. */
+  offsetMs: z.int().nonnegative(),
+});
+export type Chapter = z.infer<typeof chapterSchema>;
+
 export const videoRefSchema = z.object({
   id: z.string().min(1),
   sessionId: z.string().min(1),
@@ -16,6 +47,19 @@ export const videoRefSchema = z.object({
   height: z.int().positive(),
   frameRate: z.number().positive(),
   hasAudio: z.boolean(),
+  /** Equal for two picks of one file, whose `assetUri` and `fileName` can differ. */
+  fingerprint: z.string(),
+  /** Source of `createdAt`. Null when `createdAt` is null or the user chose it. */
+  startTimeSource: startTimeSourceSchema.nullable(),
+  /** Every reading of the file's times, best evidence first. */
+  startTimeCandidates: z.array(startTimeCandidateSchema),
+  /** `automatic` needs no check. `unconfirmed` becomes `confirmed` when the user checks or aligns it. */
+  alignmentState: z.enum(['automatic', 'unconfirmed', 'confirmed']),
+  /** True when the container shows trimming, pausing, slow motion or time-lapse. */
+  isEdited: z.boolean(),
+  /** Equal for videos that one clock stamped. Null when a correction applies to this video alone. */
+  cameraId: z.string().nullable(),
+  chapter: chapterSchema.nullable(),
 });
 export type VideoRef = z.infer<typeof videoRefSchema>;
 
