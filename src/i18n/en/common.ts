@@ -2,6 +2,7 @@ export const common = {
   appName: 'Tapreel',
   back: 'Back',
   close: 'Close',
+  dismiss: 'Dismiss',
   cancel: 'Cancel',
   save: 'Save',
   done: 'Done',

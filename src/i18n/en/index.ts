@@ -12,7 +12,7 @@ import { sessions } from './sessions';
 import { settings } from './settings';
 import { tags } from './tags';
 import { videoMarking } from './videoMarking';
-import { wizard } from './wizard';
+import { wizardFrame } from './wizardFrame';
 
 export const en = {
   common,
@@ -29,5 +29,5 @@ export const en = {
   settings,
   tags,
   videoMarking,
-  wizard,
+  wizardFrame,
 };

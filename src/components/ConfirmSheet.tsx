@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from './AppText';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import Notice from './Notice';
+import Sheet from './Sheet';
+
+interface ConfirmSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  /** Shows the write error, and turns the confirming button into Retry. */
+  hasWriteFailed?: boolean;
+  isDismissible?: boolean;
+  children?: ReactNode;
+}
+
+/** A sheet that ends in Cancel and one confirming action: a question, or a short form. */
+export default function ConfirmSheet({
+  message,
+  confirmLabel,
+  onConfirm,
+  isDestructive = false,
+  isBusy = false,
+  hasWriteFailed = false,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps}>
+      {message !== undefined && (
+        <AppText color="onSurfaceVariant">{message}</AppText>
+      )}
+      {children}
+      {hasWriteFailed && (
+        <Notice tone="error" title={t('common.writeError')} isOnSurface />
+      )}
+      <ButtonRow>
+        <Button
+          label={t('common.cancel')}
+          variant="neutral"
+          onPress={sheetProps.onClose}
+        />
+        <Button
+          label={hasWriteFailed ? t('common.retry') : confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isBusy={isBusy}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

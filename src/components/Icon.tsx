@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Film from 'lucide-react-native/icons/film';
+import Info from 'lucide-react-native/icons/info';
+import Minus from 'lucide-react-native/icons/minus';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Video from 'lucide-react-native/icons/video';
+import Watch from 'lucide-react-native/icons/watch';
+import X from 'lucide-react-native/icons/x';
+import { useTheme, type ColorName } from '../theme';
+
+const icons = {
+  alert: TriangleAlert,
+  back: ArrowLeft,
+  bookmark: Bookmark,
+  check: Check,
+  checkCircle: CircleCheck,
+  chevronDown: ChevronDown,
+  chevronLeft: ChevronLeft,
+  chevronRight: ChevronRight,
+  circle: Circle,
+  clapperboard: Clapperboard,
+  close: X,
+  edit: Pencil,
+  error: CircleAlert,
+  film: Film,
+  info: Info,
+  minus: Minus,
+  pause: Pause,
+  play: Play,
+  plus: Plus,
+  record: CircleDot,
+  retry: RotateCw,
+  search: Search,
+  settings: Settings,
+  share: Share,
+  tag: Tag,
+  trash: Trash,
+  undo: Undo2,
+  video: Video,
+  watch: Watch,
+};
+
+export type IconName = keyof typeof icons;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export default function Icon({
+  name,
+  size = 24,
+  color = 'onSurface',
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  const LucideIcon = icons[name];
+  return <LucideIcon size={size} color={colors[color]} aria-hidden />;
+}

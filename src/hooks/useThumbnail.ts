@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { Semaphore } from 'async-mutex';
+import { useServices } from '../context/ServicesContext';
+import { queryKeys } from './queryKeys';
+
+// Phones have few hardware decoders, and the players need two of them.
+const decoderSemaphore = new Semaphore(2);
+
+/** Returns the image URI of a frame. The previous frame stays while the next one is decoded. */
+export function useThumbnail(
+  assetUri: string,
+  positionMs: number,
+): string | undefined {
+  const { videoLibrary } = useServices();
+  return useQuery({
+    queryKey: queryKeys.thumbnail(assetUri, positionMs),
+    // A request whose view has scrolled away is aborted before it reaches the decoder.
+    queryFn: ({ signal }) =>
+      decoderSemaphore.runExclusive(() =>
+        signal.aborted
+          ? ''
+          : videoLibrary.createThumbnail(assetUri, positionMs),
+      ),
+    placeholderData: keepPreviousData,
+  }).data;
+}

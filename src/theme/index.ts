@@ -1,0 +1,29 @@
+import { useColorScheme } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+
+export { getTintColor, type ColorName, type Colors } from './colors';
+export { MIN_TARGET_SIZE, radius, spacing } from './metrics';
+export { fonts, typography, type TextVariant } from './typography';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const darkTheme: Theme = { isDark: true, colors: darkColors };
+const lightTheme: Theme = { isDark: false, colors: lightColors };
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Builds a style sheet once per appearance, and returns a hook that selects the current one. */
+export function createStylesHook<Styles>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const darkStyles = createStyles(darkColors);
+  const lightStyles = createStyles(lightColors);
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
