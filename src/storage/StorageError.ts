@@ -1,0 +1,3 @@
+import { CodedError } from '../utils/CodedError';
+
+export class StorageError extends CodedError<'newerFormat' | 'valueTooLarge'> {}
