@@ -1,6 +1,10 @@
 // Installs crypto.getRandomValues, which Hermes lacks and uuid needs.
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import App from './App';
 import { name as appName } from './app.json';
 import { createNativeServices } from './src/native/createNativeServices';
@@ -8,7 +12,11 @@ import { createNativeServices } from './src/native/createNativeServices';
 const services = createNativeServices();
 
 function Root() {
-  return <App services={services} />;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -4,8 +4,18 @@ import { findChromium } from './dev/scripts/findChromium';
 const port = process.env.PREVIEW_PORT ?? '4173';
 const buildDirectory = `../dist/preview-${port}`;
 
-const phoneSizes = ['360x640', '430x932'];
-const colorSchemes = ['dark', 'light'] as const;
+const screenshotVariants = [
+  { name: '360x640-dark', phoneSize: '360x640', colorScheme: 'dark' },
+  { name: '360x640-light', phoneSize: '360x640', colorScheme: 'light' },
+  { name: '430x932-dark', phoneSize: '430x932', colorScheme: 'dark' },
+  { name: '430x932-light', phoneSize: '430x932', colorScheme: 'light' },
+  {
+    name: '360x640-large-text',
+    phoneSize: '360x640',
+    colorScheme: 'light',
+    textScale: 1.5,
+  },
+] as const;
 
 export default defineConfig({
   outputDir: `test-results/playwright-${port}`,
@@ -23,15 +33,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', use: { colorScheme: 'dark' } },
-    ...phoneSizes.flatMap(phoneSize =>
-      colorSchemes.map(colorScheme => ({
-        name: `screenshots-${phoneSize}-${colorScheme}`,
-        testDir: 'dev/screenshots',
-        testMatch: '*.scenes.ts',
-        metadata: { phoneSize },
-        use: { colorScheme },
-      })),
-    ),
+    ...screenshotVariants.map(({ name, colorScheme, ...metadata }) => ({
+      name: `screenshots-${name}`,
+      testDir: 'dev/screenshots',
+      testMatch: '*.scenes.ts',
+      metadata,
+      use: { colorScheme },
+    })),
   ],
   webServer: {
     command: `vite build --logLevel error --outDir ${buildDirectory} && vite preview --outDir ${buildDirectory} --port ${port} --strictPort`,

@@ -6,6 +6,9 @@ import { queryKeys } from './queryKeys';
 // Phones have few hardware decoders, and the players need two of them.
 const decoderSemaphore = new Semaphore(2);
 
+// The system can purge the cached files, so unused URIs are not kept for long.
+const UNUSED_THUMBNAIL_LIFETIME_MS = 60_000;
+
 /** Returns the image URI of a frame. The previous frame stays while the next one is decoded. */
 export function useThumbnail(
   assetUri: string,
@@ -22,5 +25,6 @@ export function useThumbnail(
           : videoLibrary.createThumbnail(assetUri, positionMs),
       ),
     placeholderData: keepPreviousData,
+    gcTime: UNUSED_THUMBNAIL_LIFETIME_MS,
   }).data;
 }
