@@ -1,0 +1,62 @@
+import type { Chapter } from '../model';
+import { createCameraId, detectCameraFamily } from './cameraFamily';
+import type { Evidence } from './Evidence';
+
+interface ChapterFile {
+  chapter: Chapter | null;
+  durationMs: number | null;
+}
+
+/** GXccnnnn and GHccnnnn count from 01. GPccnnnn follows GOPRnnnn. */
+function parseChapterIndex(fileName: string): number | null {
+  const [, prefix, number] = /^(G[HXSP])(\d\d)\d{4}/i.exec(fileName) ?? [];
+  if (prefix === undefined) {
+    return /^GOPR\d{4}/i.test(fileName) ? 0 : null;
+  }
+  return Math.max(0, Number(number) - (prefix.toUpperCase() === 'GP' ? 0 : 1));
+}
+
+/** Chapters share one mvhd time. `offsetMs` is 0 until `computeChapterOffsetMs` sets it. */
+export function identifyChapter(evidence: Evidence): Chapter | null {
+  return detectCameraFamily(evidence) === 'goPro'
+    ? {
+        recordingId: `${createCameraId(evidence)}|${evidence.headerTimeMs}`,
+        index: parseChapterIndex(evidence.fileName),
+        offsetMs: 0,
+      }
+    : null;
+}
+
+/** Sums the durations of the chapters before `file`. `files` holds it, in pick order. */
+export function computeChapterOffsetMs(
+  file: ChapterFile,
+  files: ChapterFile[],
+): number {
+  if (file.chapter === null) {
+    return 0;
+  }
+  const { recordingId, index } = file.chapter;
+  const siblings = files.filter(
+    ({ chapter }) => chapter?.recordingId === recordingId,
+  );
+  const getDurationMs = ({ durationMs }: ChapterFile) => durationMs ?? 0;
+  // Every chapter but the last is about equally long, so the longest stands in for an absent one.
+  const fullDurationMs = Math.max(...siblings.map(getDurationMs));
+  const lastChapter = siblings.reduce((shortest, sibling) =>
+    getDurationMs(sibling) <= getDurationMs(shortest) ? sibling : shortest,
+  );
+  const pickOrder = [
+    ...siblings.filter(sibling => sibling !== lastChapter),
+    lastChapter,
+  ];
+  const earlierChapters =
+    index === null
+      ? pickOrder.slice(0, pickOrder.indexOf(file))
+      : Array.from({ length: index }, (_, earlierIndex) =>
+          siblings.find(({ chapter }) => chapter?.index === earlierIndex),
+        );
+  return earlierChapters.reduce(
+    (totalMs, chapter) => totalMs + (chapter?.durationMs ?? fullDurationMs),
+    0,
+  );
+}
