@@ -1,16 +1,18 @@
 import { evaluateKeyframes, NEUTRAL_VALUES } from './planQueries';
+import type { TransitionId } from './model';
 import type { Keyframe, LayerValues, PlanClip } from './RenderPlan';
 import type { Transition } from './transitions';
 
 /** The overlap of two clips. `frameCount` is 0 for a cut and at either end of the reel. */
 export interface Join {
+  transitionId: TransitionId;
   transition: Transition;
   frameCount: number;
 }
 
 /** Returns one side of a join as keyframes from `startFrame`. Every transition crossfades the audio. */
 function buildJoinKeyframes(
-  { transition, frameCount }: Join,
+  { transition, frameCount }: Omit<Join, 'transitionId'>,
   side: 'incoming' | 'outgoing',
   track: PlanClip['track'],
   startFrame: number,
@@ -34,7 +36,7 @@ function buildJoinKeyframes(
   });
 }
 
-export function buildClipKeyframes(
+function buildClipKeyframes(
   track: PlanClip['track'],
   frameCount: number,
   entryJoin: Join,
@@ -47,6 +49,20 @@ export function buildClipKeyframes(
     // Joins that each take half the clip meet in the same neutral keyframe.
   ].filter(({ frame }, index, all) => frame !== all[index - 1]?.frame);
   return keyframes.length > 0 ? keyframes : [{ frame: 0, ...NEUTRAL_VALUES }];
+}
+
+/** Returns a `buildClipKeyframes` for one plan. Most of a reel's clips have equal keyframes, so they share one array. */
+export function createKeyframeBuilder(): typeof buildClipKeyframes {
+  const keyframesByKey = new Map<string, Keyframe[]>();
+  return (track, frameCount, entryJoin, exitJoin) => {
+    const key = `${track} ${frameCount} ${entryJoin.transitionId} ${entryJoin.frameCount} ${exitJoin.transitionId} ${exitJoin.frameCount}`;
+    let keyframes = keyframesByKey.get(key);
+    if (keyframes === undefined) {
+      keyframes = buildClipKeyframes(track, frameCount, entryJoin, exitJoin);
+      keyframesByKey.set(key, keyframes);
+    }
+    return keyframes;
+  };
 }
 
 /**

@@ -1,9 +1,10 @@
 import type { VideoRef } from '../videos/model';
-import { buildClipKeyframes, type Join } from './buildKeyframes';
+import { createKeyframeBuilder, type Join } from './buildKeyframes';
 import {
   computeOverlapMs,
   getClipDurationMs,
   getClipVideo,
+  listClipVideos,
 } from './clipQueries';
 import type { Clip, OutputSettings } from './model';
 import { computeFraming, computeOutputFormat } from './outputFormat';
@@ -38,11 +39,16 @@ export function buildRenderPlan({
 }: RenderPlanInput): RenderPlan {
   const includedClips = clips.filter(clip => clip.included);
   const format = computeOutputFormat(
-    [...new Set(includedClips.map(clip => getClipVideo(clip, videos)))],
+    listClipVideos(includedClips, videos),
     outputSettings.outputShape,
   );
   const backgrounds: PlanBackground[] = [];
-  let entryJoin: Join = { transition: transitions.cut, frameCount: 0 };
+  const buildClipKeyframes = createKeyframeBuilder();
+  let entryJoin: Join = {
+    transitionId: 'cut',
+    transition: transitions.cut,
+    frameCount: 0,
+  };
   let nextStartFrame = 0;
 
   const planClips = includedClips.map((clip, index): PlanClip => {
@@ -55,6 +61,7 @@ export function buildRenderPlan({
     );
     const transition = transitions[clip.transitionId];
     const exitJoin = {
+      transitionId: clip.transitionId,
       transition,
       frameCount: countFrames(
         computeOverlapMs(transition, clip, includedClips[index + 1]),

@@ -14,6 +14,13 @@ export function getClipVideo(clip: Clip, videos: VideoRef[]): VideoRef {
   return video;
 }
 
+/** Returns the videos that `clips` show, in the order of their first use. */
+export function listClipVideos(clips: Clip[], videos: VideoRef[]): VideoRef[] {
+  const clipsByVideoId = new Map<string, Clip>();
+  clips.forEach(clip => clipsByVideoId.set(clip.videoRefId, clip));
+  return [...clipsByVideoId.values()].map(clip => getClipVideo(clip, videos));
+}
+
 /** Returns the included clips of one output file. `tagId` only matters in `byCategory` mode. */
 export function selectOutputClips(
   clips: Clip[],
@@ -34,11 +41,11 @@ export function computeOverlapMs(
   if (nextClip === undefined) {
     return 0;
   }
-  return Math.min(
-    transition.durationMs,
-    Math.floor(getClipDurationMs(clip) / 2),
-    Math.floor(getClipDurationMs(nextClip) / 2),
+  const shorterMs = Math.min(
+    clip.outMs - clip.inMs,
+    nextClip.outMs - nextClip.inMs,
   );
+  return Math.min(transition.durationMs, Math.floor(shorterMs / 2));
 }
 
 /** Returns the playing time of the included clips, less their overlaps. */

@@ -2,6 +2,7 @@ import type { Mark, Session } from '../sessions/model';
 import type { Tag } from '../tags/model';
 import { clamp } from '../utils/clamp';
 import { computeAlignedStartMs, type VideoRef } from '../videos/model';
+import { findPartitionIndex } from './findPartitionIndex';
 import {
   MIN_CLIP_DURATION_MS,
   type ClipMark,
@@ -24,6 +25,8 @@ export interface ReelSource {
 export interface ClipWindow extends ClipMark {
   /** The mark's index in chronological order. */
   markIndex: number;
+  /** `inMs` as an offset in the session, which orders windows across videos too. */
+  sessionInMs: number;
   videoRefId: string;
   edit: MarkEdit;
 }
@@ -36,8 +39,8 @@ export function clampRange(
   endMs: number,
   videoDurationMs: number,
 ): { inMs: number; outMs: number } {
-  const inMs = clamp(startMs, 0, videoDurationMs);
-  const outMs = clamp(endMs, 0, videoDurationMs);
+  const inMs = Math.max(0, startMs);
+  const outMs = Math.min(videoDurationMs, endMs);
   if (outMs - inMs >= MIN_CLIP_DURATION_MS) {
     return { inMs, outMs };
   }
@@ -45,6 +48,11 @@ export function clampRange(
   const centeredInMs = Math.round((inMs + outMs - durationMs) / 2);
   const widenedInMs = clamp(centeredInMs, 0, videoDurationMs - durationMs);
   return { inMs: widenedInMs, outMs: widenedInMs + durationMs };
+}
+
+/** A binary search, so that each video visits only the marks that it covers. */
+function countMarksBefore(marks: Mark[], offsetMs: number): number {
+  return findPartitionIndex(marks, mark => mark.offsetMs < offsetMs);
 }
 
 /** Gives each mark a window in the video that holds most of it. A mark outside every video has none. */
@@ -56,51 +64,47 @@ export function computeClipWindows({
   videos,
 }: ReelSource): { windows: ClipWindow[]; uncoveredMarks: Mark[] } {
   const tagsById = new Map<string | null, Tag>(tags.map(tag => [tag.id, tag]));
-  const alignedVideos = videos.map(video => ({
-    video,
-    startMs: computeAlignedStartMs(video, session.startedAt),
-  }));
-  const windows: ClipWindow[] = [];
-  const uncoveredMarks: Mark[] = [];
+  const sessionStartMs = Date.parse(session.startedAt);
+  const windowsByMarkIndex = marks.map((): ClipWindow | null => null);
 
-  marks.forEach((mark, markIndex) => {
-    const timeMs = Date.parse(mark.timestamp);
-    const tag = tagsById.get(mark.tagId);
-    const edit = reel.markEdits[mark.id] ?? NO_EDIT;
-    const inOffsetMs = edit.inOffsetMs ?? -1000 * (tag?.preSec ?? reel.preSec);
-    const outOffsetMs =
-      edit.outOffsetMs ?? 1000 * (tag?.postSec ?? reel.postSec);
+  for (const video of videos) {
+    const videoOffsetMs =
+      computeAlignedStartMs(video, session.startedAt) - sessionStartMs;
+    const endIndex = countMarksBefore(
+      marks,
+      videoOffsetMs + video.durationMs + 1,
+    );
+    const startIndex = countMarksBefore(marks, videoOffsetMs);
 
-    let longest: ClipWindow | undefined;
-    for (const { video, startMs } of alignedVideos) {
-      const positionMs = timeMs - startMs;
-      if (positionMs < 0 || positionMs > video.durationMs) {
-        continue;
-      }
+    marks.slice(startIndex, endIndex).forEach((mark, index) => {
+      const markIndex = startIndex + index;
+      const positionMs = mark.offsetMs - videoOffsetMs;
+      const tag = tagsById.get(mark.tagId);
+      const edit = reel.markEdits[mark.id] ?? NO_EDIT;
       const { inMs, outMs } = clampRange(
-        positionMs + inOffsetMs,
-        positionMs + outOffsetMs,
+        positionMs + (edit.inOffsetMs ?? -1000 * (tag?.preSec ?? reel.preSec)),
+        positionMs +
+          (edit.outOffsetMs ?? 1000 * (tag?.postSec ?? reel.postSec)),
         video.durationMs,
       );
-      if (!longest || outMs - inMs > longest.outMs - longest.inMs) {
-        longest = {
+      const previous = windowsByMarkIndex[markIndex];
+      if (!previous || outMs - inMs > previous.outMs - previous.inMs) {
+        windowsByMarkIndex[markIndex] = {
           markId: mark.id,
           tagId: tag?.id ?? null,
           positionMs,
           inMs,
           outMs,
           markIndex,
+          sessionInMs: videoOffsetMs + inMs,
           videoRefId: video.id,
           edit,
         };
       }
-    }
-
-    if (longest) {
-      windows.push(longest);
-    } else {
-      uncoveredMarks.push(mark);
-    }
-  });
-  return { windows, uncoveredMarks };
+    });
+  }
+  return {
+    windows: windowsByMarkIndex.filter(clipWindow => clipWindow !== null),
+    uncoveredMarks: marks.filter((_, index) => !windowsByMarkIndex[index]),
+  };
 }

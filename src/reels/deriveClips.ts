@@ -35,7 +35,10 @@ function mergeWindows(windows: ClipWindow[]): WindowGroup[] {
   const latestExcludedGroups = new Map<string, WindowGroup>();
 
   // Trims and per-tag windows can make a later mark's window start first.
-  for (const clipWindow of [...windows].sort((a, b) => a.inMs - b.inMs)) {
+  const windowsByStart = [...windows].sort(
+    (a, b) => a.sessionInMs - b.sessionInMs,
+  );
+  windowsByStart.forEach(clipWindow => {
     const { videoRefId, inMs, outMs } = clipWindow;
     const latestGroups = isIncluded(clipWindow)
       ? latestIncludedGroups
@@ -49,16 +52,14 @@ function mergeWindows(windows: ClipWindow[]): WindowGroup[] {
       groups.push(newGroup);
       latestGroups.set(videoRefId, newGroup);
     }
-  }
+  });
 
-  for (const group of groups) {
-    group.windows.sort(compareMarkOrder);
-  }
-  return groups.sort((a, b) => compareMarkOrder(a.windows[0], b.windows[0]));
-}
-
-function compareMarkOrder(first: ClipWindow, second: ClipWindow): number {
-  return first.markIndex - second.markIndex;
+  groups.forEach(group => {
+    if (group.windows.length > 1) {
+      group.windows.sort((a, b) => a.markIndex - b.markIndex);
+    }
+  });
+  return groups.sort((a, b) => a.windows[0].markIndex - b.windows[0].markIndex);
 }
 
 function createClip({ windows, inMs, outMs }: WindowGroup, reel: Reel): Clip {

@@ -1,3 +1,4 @@
+import { findPartitionIndex } from './findPartitionIndex';
 import type { Keyframe, LayerValues, PlanClip, RenderPlan } from './RenderPlan';
 import { DEFAULT_BACKGROUND_COLOR_HEX } from './transitions';
 
@@ -52,18 +53,11 @@ export function evaluateKeyframes(
 /** Returns the index of the last clip that starts at or before the output `frame`. In a join that is the incoming clip. */
 export function findClipIndex(plan: RenderPlan, frame: number): number {
   'worklet';
-  let lowIndex = 0;
-  let highIndex = plan.clips.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    const clip = plan.clips[middleIndex];
-    if (clip !== undefined && clip.outputStartFrame <= frame) {
-      lowIndex = middleIndex;
-    } else {
-      highIndex = middleIndex - 1;
-    }
-  }
-  return lowIndex;
+  const startedCount = findPartitionIndex(
+    plan.clips,
+    clip => clip.outputStartFrame <= frame,
+  );
+  return Math.max(0, startedCount - 1);
 }
 
 /** Returns the clips that are active at the output `frame`, in draw order. */
