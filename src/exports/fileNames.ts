@@ -1,5 +1,6 @@
 import sanitizeFileName from 'sanitize-filename';
 import { i18n } from '../i18n';
+import { getUtf8ByteCount } from './text';
 
 // File systems allow 255 bytes. The remainder holds separators, a number and the extension.
 const MAX_BASE_NAME_BYTES = 200;
@@ -7,14 +8,6 @@ const MAX_BASE_NAME_BYTES = 200;
 // Android's share sheet parses the path as a URI, where `#` and `%` have a meaning.
 // sanitize-filename keeps both, and keeps unpaired surrogates, which UTF-8 cannot encode.
 const UNSAFE_CHARACTERS = /[#%\uD800-\uDFFF]/gu;
-
-function getUtf8ByteCount(character: string): number {
-  if (character.length > 1) {
-    return 4;
-  }
-  const codeUnit = character.charCodeAt(0);
-  return codeUnit < 0x80 ? 1 : codeUnit < 0x800 ? 2 : 3;
-}
 
 function truncateToBytes(text: string, maxByteCount: number): string {
   let truncatedText = '';

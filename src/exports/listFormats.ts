@@ -1,0 +1,53 @@
+import Papa from 'papaparse';
+import type { Mark } from '../sessions/model';
+import type { Tag } from '../tags/model';
+import { formatOffset } from '../utils/formatOffset';
+import type { ExportSource } from './ExportSource';
+import { convertToSingleLine } from './text';
+
+const CSV_HEADER = ['session', 'timestamp', 'offset', 'tag', 'note'];
+
+// Papa Parse's own pattern, `escapeFormulae: true`, does not match text with a line break.
+const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+
+export function joinMarksWithTags({
+  marks,
+  tags,
+}: ExportSource): { mark: Mark; tag: Tag | undefined }[] {
+  const tagsById = new Map<string | null, Tag>(tags.map(tag => [tag.id, tag]));
+  return marks.map(mark => ({ mark, tag: tagsById.get(mark.tagId) }));
+}
+
+export function formatTxt(source: ExportSource): string {
+  return joinMarksWithTags(source)
+    .map(({ mark, tag }) => {
+      const line = `${formatOffset(mark.offsetMs)} ${tag?.name ?? ''} ${mark.note}`;
+      return `${convertToSingleLine(line)}\n`;
+    })
+    .join('');
+}
+
+export function formatCsv(source: ExportSource): string {
+  const rows = joinMarksWithTags(source).map(({ mark, tag }) => [
+    source.session.name,
+    mark.timestamp,
+    // A number is exempt from formula escaping, so a negative offset stays numeric.
+    mark.offsetMs / 1000,
+    tag?.name ?? '',
+    mark.note,
+  ]);
+  const csv = Papa.unparse([CSV_HEADER, ...rows], {
+    escapeFormulae: FORMULA_PREFIX,
+  });
+  // Excel decodes a file without a byte order mark in the system's legacy encoding.
+  return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
+}
+
+export function formatJson(source: ExportSource): string {
+  const marks = joinMarksWithTags(source).map(({ mark, tag }) => ({
+    ...mark,
+    tagName: tag?.name ?? null,
+    tagColorHex: tag?.colorHex ?? null,
+  }));
+  return `${JSON.stringify({ session: source.session, marks }, null, 2)}\n`;
+}

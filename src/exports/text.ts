@@ -1,0 +1,29 @@
+// Control characters, unpaired surrogates and two noncharacters. XML 1.0 forbids most of them,
+// even as character references.
+const NON_TEXT_CHARACTERS = /[\p{Cc}\uD800-\uDFFF\uFFFE\uFFFF]/gu;
+
+/** Replaces each run of line breaks, other whitespace and non-text characters with one space. */
+export function convertToSingleLine(text: string): string {
+  return text.replace(NON_TEXT_CHARACTERS, ' ').replace(/\s+/g, ' ').trim();
+}
+
+/** Substitutes the fullwidth forms, for readers that reject or interpret `<` and `>`. */
+export function replaceAngleBrackets(text: string): string {
+  return text.replace(/</g, '＜').replace(/>/g, '＞');
+}
+
+export function getUtf8ByteCount(text: string): number {
+  let byteCount = 0;
+  for (const character of text) {
+    const codePoint = character.codePointAt(0) ?? 0;
+    byteCount +=
+      codePoint < 0x80
+        ? 1
+        : codePoint < 0x800
+          ? 2
+          : codePoint < 0x10000
+            ? 3
+            : 4;
+  }
+  return byteCount;
+}
