@@ -2,9 +2,15 @@ import type { Chapter } from '../model';
 import { createCameraId, detectCameraFamily } from './cameraFamily';
 import type { Evidence } from './Evidence';
 
+const MIN_FULL_CHAPTER_RATIO = 0.95;
+
 interface ChapterFile {
   chapter: Chapter | null;
   durationMs: number | null;
+}
+
+function getDurationMs({ durationMs }: ChapterFile): number {
+  return durationMs ?? 0;
 }
 
 /** GXccnnnn and GHccnnnn count from 01. GPccnnnn follows GOPRnnnn. */
@@ -39,15 +45,17 @@ export function computeChapterOffsetMs(
   const siblings = files.filter(
     ({ chapter }) => chapter?.recordingId === recordingId,
   );
-  const getDurationMs = ({ durationMs }: ChapterFile) => durationMs ?? 0;
+  // A chapter that shares its time with no other may hold its own start.
+  if (siblings.length === 1) {
+    return 0;
+  }
   // Every chapter but the last is about equally long, so the longest stands in for an absent one.
   const fullDurationMs = Math.max(...siblings.map(getDurationMs));
-  const lastChapter = siblings.reduce((shortest, sibling) =>
-    getDurationMs(sibling) <= getDurationMs(shortest) ? sibling : shortest,
-  );
+  const isShort = (sibling: ChapterFile) =>
+    getDurationMs(sibling) < fullDurationMs * MIN_FULL_CHAPTER_RATIO;
   const pickOrder = [
-    ...siblings.filter(sibling => sibling !== lastChapter),
-    lastChapter,
+    ...siblings.filter(sibling => !isShort(sibling)),
+    ...siblings.filter(isShort),
   ];
   const earlierChapters =
     index === null
