@@ -17,7 +17,7 @@ export function createQueryClient(database: Database): QueryClient {
     },
   });
   database.onChange(changedKeyNames =>
-    refreshQueries(queryClient, changedKeyNames),
+    refreshQueries(queryClient, database, changedKeyNames),
   );
   return queryClient;
 }

@@ -6,6 +6,7 @@
 export const queryKeys = {
   startup: ['startup'],
   storageProblems: ['storageProblems'],
+  markRecorder: ['markRecorder'],
   settings: ['settings'],
   tags: ['tags'],
   watchStatus: ['watchStatus'],
@@ -15,6 +16,7 @@ export const queryKeys = {
   sessions: ['sessions'],
   sessionOverview: ['sessions', 'overview'],
   session: (sessionId: string) => ['sessions', 'byId', sessionId] as const,
+  mergePreviews: ['sessions', 'mergePreview'],
   mergePreview: (sessionIds: string[]) =>
     ['sessions', 'mergePreview', sessionIds] as const,
 
@@ -32,4 +34,7 @@ export const queryKeys = {
   sessionReels: (sessionId: string) =>
     ['reels', 'bySession', sessionId] as const,
   unfinishedReels: ['reels', 'unfinished'],
+
+  thumbnail: (assetUri: string, positionMs: number) =>
+    ['thumbnail', assetUri, positionMs] as const,
 } as const;

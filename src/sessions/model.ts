@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { CodedError } from '../utils/CodedError';
 
 export const MAX_MARKS_PER_SESSION = 2000;
 export const MAX_NOTE_LENGTH = 200;
+export const MAX_SESSION_NAME_LENGTH = 80;
 export const MIN_TAP_INTERVAL_MS = 300;
 export const HOLD_TO_END_DURATION_MS = 1500;
 
@@ -30,3 +32,10 @@ export const markSchema = z.object({
   origin: deviceSchema,
 });
 export type Mark = z.infer<typeof markSchema>;
+
+/** A mark before it has a session. */
+export type NewMark = Omit<Mark, 'sessionId' | 'offsetMs'>;
+
+export class SessionError extends CodedError<
+  'sessionMissing' | 'markMissing' | 'markLimitReached'
+> {}

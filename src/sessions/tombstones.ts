@@ -12,7 +12,7 @@ const sessionTombstoneSchema = z.union([
   deletionSchema,
   z.object({ mergedInto: idSchema }),
 ]);
-type SessionTombstone = z.infer<typeof sessionTombstoneSchema>;
+export type SessionTombstone = z.infer<typeof sessionTombstoneSchema>;
 
 /** Tells a late watch message what became of its session. */
 export function getSessionTombstoneKey(

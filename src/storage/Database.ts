@@ -98,6 +98,9 @@ class QueuedDatabase implements Database {
       [this.formatVersionText] = await this.store.readTexts([
         keyNames.formatVersion,
       ]);
+      if (!this.isNewerFormat()) {
+        await this.store.tryApplyJournal();
+      }
     }
     return new BufferedTransaction(this.store, this.decodeCache);
   }

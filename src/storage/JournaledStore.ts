@@ -106,12 +106,15 @@ export class JournaledStore {
       return;
     }
     await this.writeJournal(changes);
-    // The changes are durable now. After a failure the next commit applies them.
+    await this.tryApplyJournal();
+  }
+
+  /** A journal is already durable, so after a failure the next commit applies it. */
+  async tryApplyJournal(): Promise<void> {
     await this.applyJournal().catch(() => undefined);
   }
 
-  /** Finishes the outstanding journal, if there is one. */
-  async applyJournal(): Promise<void> {
+  private async applyJournal(): Promise<void> {
     if (this.journal === null) {
       return;
     }

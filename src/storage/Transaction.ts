@@ -8,6 +8,8 @@ import { createRecordKey, type RecordKey } from './RecordKey';
 export interface Reader {
   getValue<Value>(key: RecordKey<Value>): Promise<Value>;
   getValues<Value>(keys: RecordKey<Value>[]): Promise<Value[]>;
+  /** Whether the store holds the key, valid or not. Ignores uncommitted changes. */
+  hasStoredKey(keyName: string): Promise<boolean>;
   /** Whether the last read of `key` skipped an invalid record. */
   hasInvalidRecord(key: RecordKey<unknown>): boolean;
   /** Scans every key name. A listed key can still read as absent. */
@@ -19,6 +21,8 @@ export interface Transaction extends Reader {
   /** Stores `value` without validating it. */
   setValue<Value>(key: RecordKey<Value>, value: NoInfer<Value>): void;
   removeKey(keyName: string): void;
+  /** Keeps the text of an invalid record that has no key of its own. */
+  backUpText(text: string): void;
 }
 
 export const backupCountKey = createRecordKey(keyNames.backupCount, z.int());
@@ -26,6 +30,7 @@ export const backupCountKey = createRecordKey(keyNames.backupCount, z.int());
 export class BufferedTransaction implements Transaction {
   /** The invalid records that reads have met, by key name. */
   readonly invalidTextsByKeyName = new Map<string, string[]>();
+  private readonly backupTexts: string[] = [];
   private readonly storedValueByKeyName = new Map<string, unknown>();
   private readonly changeByKeyName = new Map<
     string,
@@ -49,6 +54,11 @@ export class BufferedTransaction implements Transaction {
     return keys.map(key => this.getLoadedValue(key));
   }
 
+  async hasStoredKey(keyName: string): Promise<boolean> {
+    const [text] = await this.store.readTexts([keyName]);
+    return text !== null;
+  }
+
   hasInvalidRecord(key: RecordKey<unknown>): boolean {
     return this.invalidTextsByKeyName.has(key.name);
   }
@@ -67,6 +77,10 @@ export class BufferedTransaction implements Transaction {
     this.changeByKeyName.set(keyName, null);
   }
 
+  backUpText(text: string): void {
+    this.backupTexts.push(text);
+  }
+
   /** Returns the buffered changes, with a backup of each invalid record that they replace. */
   async encodeChanges(): Promise<TextChanges> {
     const changes: TextChanges = new Map();
@@ -78,17 +92,17 @@ export class BufferedTransaction implements Transaction {
     });
     await this.loadValues(writtenKeys);
 
-    const replacedTexts: string[] = [];
+    const backupTexts = [...this.backupTexts];
     this.changeByKeyName.forEach((change, name) => {
       changes.set(
         name,
         change && this.decodeCache.encodeValue(name, change.value),
       );
-      replacedTexts.push(...(this.invalidTextsByKeyName.get(name) ?? []));
+      backupTexts.push(...(this.invalidTextsByKeyName.get(name) ?? []));
     });
-    if (replacedTexts.length > 0) {
+    if (backupTexts.length > 0) {
       let backupCount = (await this.getValue(backupCountKey)) ?? 0;
-      for (const text of replacedTexts) {
+      for (const text of backupTexts) {
         changes.set(keyNames.backup(backupCount), text);
         backupCount += 1;
       }

@@ -1,0 +1,46 @@
+import type { Services } from '../services/Services';
+import { formatTimestamp } from '../sessions/rules';
+import { allDataTombstoneKey } from '../sessions/tombstones';
+import { parseKeyName, type KeyKind } from '../storage/keyNames';
+import { seedStarterTags } from '../tags/store';
+
+const FILE_DIRECTORIES = ['reels', 'exports'];
+
+/** Receipts hold only ids, and keep a resent watch message from bringing data back. */
+const RETAINED_KEY_KINDS: KeyKind[] = [
+  'formatVersion',
+  'watchReceipts',
+  'journal',
+];
+
+/** Returns the app to its first launch. Videos in the photo library stay. */
+export async function deleteAllData({
+  database,
+  clock,
+  reelRenderer,
+  videoLibrary,
+  fileStore,
+}: Pick<
+  Services,
+  'database' | 'clock' | 'reelRenderer' | 'videoLibrary' | 'fileStore'
+>): Promise<void> {
+  const deletedAt = formatTimestamp(clock.getTimeMs());
+  reelRenderer.cancelRender();
+
+  const deletion = database.write(async transaction => {
+    // The files go first. After an interruption the records are still there to delete again.
+    for (const directory of FILE_DIRECTORIES) {
+      await fileStore.deletePath(directory);
+    }
+    await videoLibrary.releaseAllVideos();
+
+    for (const keyName of await transaction.listKeyNames('')) {
+      if (!RETAINED_KEY_KINDS.includes(parseKeyName(keyName).kind)) {
+        transaction.removeKey(keyName);
+      }
+    }
+    transaction.setValue(allDataTombstoneKey, { deletedAt });
+  });
+  // Queued at once, so that no other task finds the tags missing.
+  await Promise.all([deletion, database.write(seedStarterTags)]);
+}

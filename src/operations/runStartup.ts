@@ -1,0 +1,21 @@
+import type { Services } from '../services/Services';
+import { seedStarterTags } from '../tags/store';
+import { purgeDeletedSessions } from './deleteSessions';
+
+/**
+ * Prepares the data for the first screen, and rejects only when it cannot be read.
+ * A step that fails is repeated at the next launch: with full storage, the user must
+ * still get in to delete something.
+ */
+export async function runStartup(
+  services: Pick<Services, 'database' | 'clock' | 'videoLibrary' | 'fileStore'>,
+): Promise<void> {
+  const { isNewerFormat } = await services.database.getProblems();
+  if (isNewerFormat) {
+    return;
+  }
+  await Promise.allSettled([
+    services.database.write(seedStarterTags),
+    purgeDeletedSessions(services),
+  ]);
+}
