@@ -34,6 +34,7 @@ export const queryKeys = {
   sessionReels: (sessionId: string) =>
     ['reels', 'bySession', sessionId] as const,
   unfinishedReels: ['reels', 'unfinished'],
+  unsavedReelFields: (reelId: string) => ['unsavedReelFields', reelId] as const,
 
   thumbnail: (assetUri: string, positionMs: number) =>
     ['thumbnail', assetUri, positionMs] as const,

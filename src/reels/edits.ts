@@ -8,6 +8,7 @@ import {
   type MarkEdit,
   type OutputShape,
   type Reel,
+  type ReelStep,
   type TargetDurationSec,
   type TransitionId,
 } from './model';
@@ -24,6 +25,11 @@ export function setReelFields(
   return { ...reel, ...fields };
 }
 
+/** Records the step at which the wizard resumes. A failed or finished reel becomes a draft again. */
+export function setReelStep(reel: Reel, step: ReelStep): Reel {
+  return { ...reel, step, state: 'draft', failure: null };
+}
+
 function editMarks<Target extends { markId: string }>(
   reel: Reel,
   targets: Target[],
@@ -31,10 +37,11 @@ function editMarks<Target extends { markId: string }>(
 ): Reel {
   const markEdits = { ...reel.markEdits };
   for (const target of targets) {
-    markEdits[target.markId] = {
-      ...markEdits[target.markId],
-      ...getChange(target),
-    };
+    const edit = { ...markEdits[target.markId], ...getChange(target) };
+    // Without its cleared fields, an edit equals its stored JSON.
+    markEdits[target.markId] = Object.fromEntries(
+      Object.entries(edit).filter(([, value]) => value !== undefined),
+    );
   }
   return { ...reel, markEdits };
 }

@@ -91,28 +91,31 @@ export function getOutputFileName({ path }: Pick<ReelOutput, 'path'>): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
-/** Pairs each file with its record. A file that an earlier export rendered with the same content keeps that record. */
-export function planOutputs(
-  source: ReelSource,
-): { file: ExportFile; output: ReelOutput; isRendered: boolean }[] {
+export interface PlannedOutput {
+  file: ExportFile;
+  output: ReelOutput;
+}
+
+/** Pairs each file with its record. A file that an earlier export finished with the same content keeps that record. */
+export function planOutputs(source: ReelSource): PlannedOutput[] {
   const { reel } = source;
-  const renderedOutputs = reel.outputs.filter(output =>
-    reel.outputUris.includes(output.path),
+  const finishedOutputs = reel.outputs.filter(
+    output => output.isSaved || reel.outputUris.includes(output.path),
   );
   const matches = listExportFiles(source, reel.exportMode).map(file => {
     const contentHash = hashContent(source, file);
-    const renderedOutput = renderedOutputs.find(
+    const finishedOutput = finishedOutputs.find(
       output => output.contentHash === contentHash,
     );
-    return { file, contentHash, renderedOutput };
+    return { file, contentHash, finishedOutput };
   });
-  const usedFileNames = matches.flatMap(({ renderedOutput }) =>
-    renderedOutput ? getOutputFileName(renderedOutput) : [],
+  const usedFileNames = matches.flatMap(({ finishedOutput }) =>
+    finishedOutput ? getOutputFileName(finishedOutput) : [],
   );
 
-  return matches.map(({ file, contentHash, renderedOutput }) => {
-    if (renderedOutput) {
-      return { file, output: renderedOutput, isRendered: true };
+  return matches.map(({ file, contentHash, finishedOutput }) => {
+    if (finishedOutput) {
+      return { file, output: finishedOutput };
     }
     const { tagId, clipCount, durationMs, poster } = file;
     const nameParts = getNameParts(source, tagId);
@@ -127,6 +130,6 @@ export function planOutputs(
       contentHash,
       isSaved: false,
     };
-    return { file, output, isRendered: false };
+    return { file, output };
   });
 }

@@ -155,3 +155,24 @@ export interface Clip {
 export function getReelDirectory(reelId: string): string {
   return `reels/${reelId}`;
 }
+
+/** Returns an unedited draft at step 2. */
+export function createDraftReel(
+  fields: Pick<
+    Reel,
+    'id' | 'sessionId' | 'videoRefIds' | 'createdAt' | 'preSec' | 'postSec'
+  >,
+): Reel {
+  return reelSchema.parse({
+    ...fields,
+    step: 2,
+    exportMode: 'single',
+    state: 'draft',
+    outputUris: [],
+    outputs: [],
+    failure: null,
+    updatedAt: fields.createdAt,
+    defaultTransitionId: 'crossfade',
+    markEdits: {},
+  } satisfies z.input<typeof reelSchema>);
+}

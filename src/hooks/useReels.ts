@@ -1,0 +1,63 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServices } from '../context/ServicesContext';
+import { discardReel, openReelDraft } from '../operations/reelDrafts';
+import type { Reel } from '../reels/model';
+import { listReels, listUnfinishedReels, readReel } from '../reels/store';
+import { queryKeys } from './queryKeys';
+import { getUnsavedFields } from './useReelEditor';
+
+/** The stored reel, with the edits that are not stored yet. The data is null when the reel does not exist. */
+export function useReel(reelId: string): UseQueryResult<Reel | null> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: queryKeys.reel(reelId),
+    queryFn: async ({ client }) => {
+      const reel = await database.read(reader => readReel(reader, reelId));
+      return reel && { ...reel, ...getUnsavedFields(client, reelId) };
+    },
+  });
+}
+
+/** The unfinished reel that changed last, or null. */
+export function useLatestDraft(): UseQueryResult<Reel | null> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: queryKeys.unfinishedReels,
+    queryFn: () =>
+      database.read(async reader => {
+        const [latest] = await listUnfinishedReels(reader);
+        return latest ? readReel(reader, latest.id) : null;
+      }),
+  });
+}
+
+/** A session's reels in every state, the latest first. */
+export function useSessionReels(sessionId: string): UseQueryResult<Reel[]> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: queryKeys.sessionReels(sessionId),
+    queryFn: async () => {
+      const reels = await database.read(reader => listReels(reader, sessionId));
+      return reels.reverse();
+    },
+  });
+}
+
+/** Takes a session id, and resolves to its unfinished reel or a new draft. */
+export function useOpenReelDraft(): UseMutationResult<Reel, Error, string> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: sessionId => openReelDraft(services, sessionId),
+  });
+}
+
+/** Takes a reel id. */
+export function useDiscardReel(): UseMutationResult<void, Error, string> {
+  const services = useServices();
+  return useMutation({ mutationFn: reelId => discardReel(services, reelId) });
+}

@@ -1,0 +1,59 @@
+import type { PlannedOutput } from '../reels/exportFiles';
+import type { ExportFailure } from '../reels/model';
+import { EncodeError } from '../reels/VideoEncoder';
+import type { Services } from '../services/Services';
+import type { VideoRef } from '../videos/model';
+import { VideoLibraryError } from '../videos/VideoLibrary';
+
+/** Encoders overshoot their bit rate on busy footage. */
+const SIZE_SAFETY_FACTOR = 1.2;
+
+export async function checkSourceVideos(
+  { videoLibrary }: Pick<Services, 'videoLibrary'>,
+  videos: VideoRef[],
+): Promise<ExportFailure | null> {
+  const fileNames: string[] = [];
+  for (const { assetUri, fileName } of videos) {
+    await videoLibrary
+      .getFileSize(assetUri)
+      .catch(() => fileNames.push(fileName));
+  }
+  return fileNames.length > 0 ? { code: 'sourceMissing', fileNames } : null;
+}
+
+/** Each file takes its size once in the app and once in the photo library. */
+export async function checkFreeSpace(
+  { fileStore }: Pick<Services, 'fileStore'>,
+  unrendered: PlannedOutput[],
+  unsaved: PlannedOutput[],
+): Promise<ExportFailure | null> {
+  const estimatedBytes = [...unrendered, ...unsaved].reduce(
+    (totalBytes, { file }) => totalBytes + file.sizeBytes,
+    0,
+  );
+  const requiredBytes = Math.ceil(estimatedBytes * SIZE_SAFETY_FACTOR);
+  const freeBytes = await fileStore.getFreeSpaceBytes();
+  return freeBytes < requiredBytes
+    ? { code: 'insufficientStorage', requiredBytes, freeBytes }
+    : null;
+}
+
+export async function describeExportError(
+  services: Pick<Services, 'videoLibrary'>,
+  error: unknown,
+  videos: VideoRef[],
+): Promise<ExportFailure> {
+  if (error instanceof VideoLibraryError) {
+    return {
+      code: error.code === 'storageFull' ? 'storageFull' : 'savingFailed',
+    };
+  }
+  const code = error instanceof EncodeError ? error.code : 'encodingFailed';
+  if (code === 'storageFull' || code === 'interrupted') {
+    return { code };
+  }
+  // An encoder does not say which source it lost, or may report the loss as a decoding error.
+  return (
+    (await checkSourceVideos(services, videos)) ?? { code: 'encodingFailed' }
+  );
+}

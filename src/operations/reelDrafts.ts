@@ -1,0 +1,102 @@
+import type { ReelSource } from '../reels/clipWindows';
+import { createDraftReel, getReelDirectory, type Reel } from '../reels/model';
+import {
+  deleteReel,
+  listReels,
+  readReel,
+  updateReel,
+  writeReel,
+} from '../reels/store';
+import type { Services } from '../services/Services';
+import { listMarks, readSession } from '../sessions/store';
+import { readSettings } from '../settings/store';
+import type { Reader } from '../storage/Transaction';
+import { listTags } from '../tags/store';
+import type { VideoRef } from '../videos/model';
+import { listVideos } from '../videos/store';
+
+/**
+ * Returns the session's unfinished reel, so that its edits are not abandoned. Without one, it
+ * stores a new draft at step 2, which starts with the videos that the session already has.
+ */
+export function openReelDraft(
+  services: Pick<Services, 'database' | 'clock' | 'idGenerator'>,
+  sessionId: string,
+): Promise<Reel> {
+  return services.database.write(async transaction => {
+    if ((await readSession(transaction, sessionId)) === null) {
+      throw new Error(`No session has sessionId ${sessionId}`);
+    }
+    const reels = await listReels(transaction, sessionId);
+    const unfinishedReel = reels.find(reel => reel.state !== 'done');
+    if (unfinishedReel) {
+      return unfinishedReel;
+    }
+    const { preSec, postSec } = await readSettings(transaction);
+    const videos = await listVideos(transaction, sessionId);
+    const reel = createDraftReel({
+      id: services.idGenerator.createId(),
+      sessionId,
+      videoRefIds: videos.map(video => video.id),
+      createdAt: new Date(services.clock.getTimeMs()).toISOString(),
+      preSec,
+      postSec,
+    });
+    await writeReel(transaction, reel);
+    return reel;
+  });
+}
+
+/** Sets `fields` and `updatedAt` on the stored reel. Resolves to null when the reel no longer exists. */
+export function updateReelFields(
+  { database, clock }: Pick<Services, 'database' | 'clock'>,
+  reelId: string,
+  fields: Partial<Reel>,
+): Promise<Reel | null> {
+  const updatedAt = new Date(clock.getTimeMs()).toISOString();
+  return database.write(transaction =>
+    updateReel(transaction, reelId, reel => ({
+      ...reel,
+      updatedAt,
+      ...fields,
+    })),
+  );
+}
+
+/** Deletes a draft or a finished reel, and its files in the app. Copies in the photo library stay. */
+export async function discardReel(
+  { database, fileStore }: Pick<Services, 'database' | 'fileStore'>,
+  reelId: string,
+): Promise<void> {
+  await database.write(transaction => deleteReel(transaction, reelId));
+  await fileStore.deletePath(getReelDirectory(reelId));
+}
+
+export function selectReelVideos(
+  videoRefIds: string[],
+  sessionVideos: VideoRef[],
+): VideoRef[] {
+  return videoRefIds.flatMap(
+    videoRefId => sessionVideos.find(({ id }) => id === videoRefId) ?? [],
+  );
+}
+
+/** Resolves to null when the reel or its session no longer exists. */
+export async function readReelSource(
+  reader: Reader,
+  reelId: string,
+): Promise<ReelSource | null> {
+  const reel = await readReel(reader, reelId);
+  const session = reel && (await readSession(reader, reel.sessionId));
+  if (!reel || !session) {
+    return null;
+  }
+  const sessionVideos = await listVideos(reader, session.id);
+  return {
+    reel,
+    session,
+    marks: await listMarks(reader, session.id),
+    tags: await listTags(reader),
+    videos: selectReelVideos(reel.videoRefIds, sessionVideos),
+  };
+}
