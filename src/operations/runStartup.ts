@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import { seedStarterTags } from '../tags/store';
 import { purgeDeletedSessions } from './deleteSessions';
+import { recoverInterruptedExports } from './recoverInterruptedExports';
 
 /**
  * Prepares the data for the first screen, and rejects only when it cannot be read.
@@ -17,5 +18,6 @@ export async function runStartup(
   await Promise.allSettled([
     services.database.write(seedStarterTags),
     purgeDeletedSessions(services),
+    recoverInterruptedExports(services),
   ]);
 }
