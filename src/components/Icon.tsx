@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Braces from 'lucide-react-native/icons/braces';
+import Captions from 'lucide-react-native/icons/captions';
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -10,8 +13,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import Info from 'lucide-react-native/icons/info';
+import ListVideo from 'lucide-react-native/icons/list-video';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,6 +26,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -34,6 +40,9 @@ const icons = {
   alert: TriangleAlert,
   back: ArrowLeft,
   bookmark: Bookmark,
+  braces: Braces,
+  captions: Captions,
+  chartGantt: ChartGantt,
   check: Check,
   checkCircle: CircleCheck,
   chevronDown: ChevronDown,
@@ -44,8 +53,10 @@ const icons = {
   close: X,
   edit: Pencil,
   error: CircleAlert,
+  fileText: FileText,
   film: Film,
   info: Info,
+  listVideo: ListVideo,
   minus: Minus,
   pause: Pause,
   play: Play,
@@ -55,6 +66,7 @@ const icons = {
   search: Search,
   settings: Settings,
   share: Share,
+  table: Table,
   tag: Tag,
   trash: Trash,
   undo: Undo2,

@@ -1,5 +1,5 @@
 import type { ReelSource } from '../reels/clipWindows';
-import { MIN_CLIP_DURATION_MS, reelSchema } from '../reels/model';
+import { createDraftReel, MIN_CLIP_DURATION_MS } from '../reels/model';
 import type { VideoRef } from '../videos/model';
 import type { ExportSource } from './ExportSource';
 
@@ -11,22 +11,13 @@ export function createClipSource(
   { session, marks, tags, settings }: ExportSource,
   videos: VideoRef[],
 ): ReelSource {
-  const reel = reelSchema.parse({
+  const reel = createDraftReel({
     id: session.id,
     sessionId: session.id,
-    step: 4,
-    exportMode: 'single',
-    state: 'draft',
-    outputUris: [],
-    outputs: [],
-    failure: null,
     videoRefIds: videos.map(video => video.id),
     createdAt: session.startedAt,
-    updatedAt: session.startedAt,
     preSec: settings.preSec,
     postSec: settings.postSec,
-    defaultTransitionId: 'cut',
-    markEdits: {},
   });
   return { reel, session, marks, tags, videos };
 }

@@ -35,7 +35,7 @@ export const EDITOR_FORMAT_IDS = [
 export type ExportFormatId =
   (typeof LIST_FORMAT_IDS)[number] | (typeof EDITOR_FORMAT_IDS)[number];
 
-const EXPORT_FORMATS: Record<ExportFormatId, ExportFormat> = {
+export const EXPORT_FORMATS: Record<ExportFormatId, ExportFormat> = {
   txt: {
     timeBase: 'session',
     extension: 'txt',

@@ -1,12 +1,12 @@
 import { colord } from 'colord';
 import { i18n } from '../i18n';
 import type { Tag } from '../tags/model';
+import { darkColors } from '../theme/colors';
 import type { ExportSource } from './ExportSource';
 import { convertToSingleLine, replaceAngleBrackets } from './text';
 import { createTimeline } from './timeline';
 import { formatXml } from './xml';
 
-const UNTAGGED_COLOR_HEX = '#AAB6C7';
 /** Scales a color channel from 0..255 to 0..65535. */
 const CHANNEL_SCALE = 257;
 
@@ -40,7 +40,7 @@ export function formatSportscodeXml(source: ExportSource): string {
     free_text: note === '' ? undefined : replaceMarkup(note),
   }));
   const rows = [...codesByTag].map(([tag, code], index) => {
-    const { r, g, b } = colord(tag?.colorHex ?? UNTAGGED_COLOR_HEX).toRgb();
+    const { r, g, b } = colord(tag?.colorHex ?? darkColors.untagged).toRgb();
     return {
       sort_order: index + 1,
       code,

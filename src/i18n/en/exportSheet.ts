@@ -2,9 +2,9 @@ export const exportSheet = {
   title: 'Export marks',
   editorGroup: 'For video and analysis apps',
   formats: {
-    txt: { name: 'TXT', description: 'A plain list, one line per mark' },
-    csv: { name: 'CSV', description: 'A table for spreadsheets' },
-    json: { name: 'JSON', description: 'Every detail, for your own tools' },
+    txt: { name: 'TXT', description: 'Plain list' },
+    csv: { name: 'CSV', description: 'Spreadsheet' },
+    json: { name: 'JSON', description: 'All details' },
     youtubeChapters: {
       name: 'YouTube chapters',
       description: 'Paste into the video’s description',
@@ -14,24 +14,22 @@ export const exportSheet = {
       name: 'Sportscode XML',
       description: 'Coded clips, one row per tag',
     },
-    fcpxml: { name: 'FCPXML', description: 'A timeline of clips with markers' },
+    fcpxml: { name: 'FCPXML', description: 'Your video’s clips on a timeline' },
   },
   unavailable: {
     noAlignedVideo: 'Needs an aligned video. Make a reel to add one.',
-    noCoveredMarks: 'No marks fall within the video.',
+    noCoveredMarks: 'No marks were filmed in this video.',
     tooFewChapters:
       'Needs 3 chapters of 10 seconds or more. Add marks further apart.',
     chaptersTooLong:
       'Too long for a YouTube description. Use fewer marks or shorter notes.',
   },
   origin: {
-    label: 'Times count from',
+    label: 'Where times count from',
     sessionStart: 'Session start',
     sessionStatement: 'Times count from the start of the session.',
     videoStatement: 'Times count from the start of {{fileName}}.',
-    videoOption: '{{fileName}} · {{markCount}}',
-    everyVideo_one: 'Always timed to the video.',
-    everyVideo_other: 'Uses all {{count}} videos.',
+    everyVideo: 'Clips and markers from all {{videoCount}} videos',
   },
   omitted: {
     title_one: '{{count}} mark is left out',
@@ -42,6 +40,7 @@ export const exportSheet = {
     outsideEveryVideo_one: 'Leaves out {{count}} mark that was not filmed.',
     outsideEveryVideo_other: 'Leaves out {{count}} marks that were not filmed.',
   },
+  missing: 'This session no longer exists',
   empty: {
     title: 'No marks to export',
     message: 'Add a mark to this session, then export it.',
