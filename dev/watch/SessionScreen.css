@@ -13,19 +13,21 @@
 
   .watch-status {
     position: relative;
-    width: min-content;
-    min-width: 64px;
     text-align: right;
+  }
+
+  .watch-error {
+    max-width: 64px;
   }
 }
 
 .watch-hold {
   display: flex;
-  flex: 1;
+  flex: 1 0 auto;
   flex-direction: column;
   justify-content: center;
   height: 48px;
-  padding-left: 14px;
+  padding: 0 6px 0 14px;
   text-align: left;
 }
 
@@ -45,7 +47,7 @@
 .watch-hold-progress {
   position: absolute;
   inset: 0;
-  border-radius: 40px 40px 14px 14px;
+  border-radius: 30px 30px 14px 14px;
   background: linear-gradient(#6b3218 0 0) left no-repeat var(--surface);
   animation: watch-hold linear forwards;
 }
@@ -92,7 +94,7 @@
   background: color-mix(in srgb, var(--tag-color) 30%, #000);
   box-shadow: inset 0 -3px var(--tag-color);
   font:
-    12px/13px Inter-SemiBold,
+    12px/15px Inter-SemiBold,
     sans-serif;
 
   span {
