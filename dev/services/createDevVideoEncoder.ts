@@ -8,24 +8,26 @@ export function createDevVideoEncoder(
   files: BrowserFiles,
   previewState: PreviewState,
 ): VideoEncoder {
-  return createWebVideoEncoder({
+  const encoder = createWebVideoEncoder({
     readBlob(sourceUri) {
       const file = files.findFileByUrl(sourceUri);
-      if (previewState.values.shouldFailNextExport) {
-        previewState.updateValues({ shouldFailNextExport: false });
-        return Promise.reject(
-          new EncodeError(
-            'encodingFailed',
-            'Injected fault: encodePlan failed',
-          ),
-        );
-      }
       return file
         ? Promise.resolve(file)
-        : Promise.reject(
-            new EncodeError('sourceMissing', `No file at ${sourceUri}`),
-          );
+        : Promise.reject(new Error(`No file at sourceUri ${sourceUri}`));
     },
     writeBlob: (outputPath, blob) => files.writeFile(outputPath, blob),
   });
+  return {
+    ...encoder,
+    async encodePlan(renderPlan, outputPath) {
+      if (previewState.values.shouldFailNextExport) {
+        previewState.updateValues({ shouldFailNextExport: false });
+        throw new EncodeError(
+          'encodingFailed',
+          'Injected fault: encodePlan failed',
+        );
+      }
+      await encoder.encodePlan(renderPlan, outputPath);
+    },
+  };
 }

@@ -15,7 +15,7 @@ export class Preview {
   constructor(readonly page: Page) {
     // The navigator keeps earlier screens in the DOM; role locators skip them.
     this.phone = page.getByTestId('phone');
-    this.watch = page.getByRole('region', { name: 'Watch simulator' });
+    this.watch = page.getByRole('region', { name: 'Watch', exact: true });
     this.controls = page.getByRole('region', { name: 'Preview controls' });
   }
 

@@ -17,6 +17,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import Info from 'lucide-react-native/icons/info';
 import ListVideo from 'lucide-react-native/icons/list-video';
+import ListVideo from 'lucide-react-native/icons/list-video';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -57,6 +58,7 @@ const icons = {
   film: Film,
   info: Info,
   listVideo: ListVideo,
+  sessions: ListVideo,
   minus: Minus,
   pause: Pause,
   play: Play,

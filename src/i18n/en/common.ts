@@ -23,6 +23,30 @@ export const common = {
   markCount_other: '{{count}} marks',
   clipCount_one: '{{count}} clip',
   clipCount_other: '{{count}} clips',
+  markUnit_one: 'mark',
+  markUnit_other: 'marks',
+  recording: 'Recording',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  /** The `pattern` values are date-fns patterns. */
+  date: {
+    withTime: '{{day}}, {{time}}',
+    timePattern: 'HH:mm',
+    weekdayPattern: 'EEEE',
+    dayPattern: 'd MMM',
+    dayAndYearPattern: 'd MMM yyyy',
+  },
+  duration: {
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h {{minutes}} min',
+  },
+  watchStatus: {
+    connected: 'Connected',
+    unreachable: 'Out of reach',
+    appNotInstalled: 'App not installed',
+    notPaired: 'No watch',
+    unsupported: 'Not supported',
+  },
   readError: {
     title: 'This could not be loaded',
     message: 'Nothing has been lost. Try again.',

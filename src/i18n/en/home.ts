@@ -1,1 +1,42 @@
-export const home = {} as const;
+export const home = {
+  watchStatus: 'Watch: {{status}}',
+  newReel: 'New Highlight Reel',
+  newReelHint: 'Turn your marks into a video',
+  sessions: 'Sessions',
+  sessionCount_zero: 'None yet',
+  sessionCount_one: '{{count}} saved',
+  sessionCount_other: '{{count}} saved',
+  tags: 'Tags',
+  watchTagCount: '{{count}} on watch',
+  settings: 'Settings',
+  clipWindow: '{{preSec}} s / {{postSec}} s',
+  recentSessions: 'Recent sessions',
+  empty: 'No sessions yet. Start one on your watch or here.',
+  newSession: 'New Session',
+  resumeSession: 'Keep marking',
+  recordingOn: {
+    watch: 'Recording on your watch',
+    phone: 'Recording on this phone',
+  },
+  draft: {
+    draft: 'Continue your reel',
+    exporting: 'Exporting your reel',
+    failed: 'Your reel did not export',
+    done: 'Your reel is ready',
+    detail: '{{name}} · Step {{step}} of 5',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage:
+      'Its trims and transitions are removed. The session, its marks and your videos stay.',
+    discardConfirm: 'Discard',
+  },
+  newerFormat: {
+    title: 'Update Tapreel to make changes',
+    message: 'Your data was saved by a newer version of the app.',
+  },
+  skippedRecords: {
+    title_one: '{{count}} saved item could not be read',
+    title_other: '{{count}} saved items could not be read',
+    message: 'Nothing was deleted, and everything else works as usual.',
+  },
+} as const;

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FloatingButton, {
+  FLOATING_BUTTON_CLEARANCE,
+} from '../components/FloatingButton';
+import Screen from '../components/Screen';
+import { useLatestDraft } from '../hooks/useReels';
+import { useSessionOverview } from '../hooks/useSessions';
+import type { ScreenProps } from '../navigation/types';
+import type { Session } from '../sessions/model';
+import { spacing } from '../theme';
+import DraftCard from './home/DraftCard';
+import HomeHeader from './home/HomeHeader';
+import NavigationTiles from './home/NavigationTiles';
+import NewReelTile from './home/NewReelTile';
+import RecentSessions from './home/RecentSessions';
+import RecordingCard from './home/RecordingCard';
+import StorageNotices from './home/StorageNotices';
+
+export default function HomeScreen({
+  navigation,
+}: ScreenProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { data: overview } = useSessionOverview();
+  const { data: draft } = useLatestDraft();
+  const recordingSessions = overview?.recordingSessions ?? [];
+  const isPhoneRecording = recordingSessions.some(
+    ({ session }) => session.source === 'phone',
+  );
+
+  function openRecording(session: Session): void {
+    if (session.source === 'phone') {
+      navigation.navigate('Marking');
+    } else {
+      navigation.navigate('SessionDetail', { sessionId: session.id });
+    }
+  }
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE },
+        ]}
+      >
+        <StorageNotices />
+        {recordingSessions.map(entry => (
+          <RecordingCard
+            key={entry.session.id}
+            entry={entry}
+            onPress={() => openRecording(entry.session)}
+          />
+        ))}
+        <NewReelTile onPress={() => navigation.navigate('ReelSession')} />
+        <NavigationTiles sessionCount={overview?.sessionCount} />
+        {draft && <DraftCard reel={draft} />}
+        <RecentSessions />
+      </ScrollView>
+      <FloatingButton
+        label={
+          isPhoneRecording ? t('home.resumeSession') : t('home.newSession')
+        }
+        icon="record"
+        variant="mark"
+        onPress={() => navigation.navigate('Marking')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from '../../components/EmptyState';
+import ReadError from '../../components/ReadError';
+import SectionLabel from '../../components/SectionLabel';
+import SessionCard, { SESSION_CARD_HEIGHT } from '../../components/SessionCard';
+import Skeleton from '../../components/Skeleton';
+import { useSessionOverview } from '../../hooks/useSessions';
+import { spacing } from '../../theme';
+
+export default function RecentSessions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const overview = useSessionOverview();
+  if (overview.isError) {
+    return <ReadError onRetry={overview.refetch} />;
+  }
+  if (overview.data?.sessionCount === 0) {
+    return <EmptyState icon="watch" title={t('home.empty')} />;
+  }
+  return (
+    <View>
+      <SectionLabel label={t('home.recentSessions')} />
+      <View style={styles.list}>
+        {overview.isPending && (
+          <Skeleton
+            heights={[
+              SESSION_CARD_HEIGHT,
+              SESSION_CARD_HEIGHT,
+              SESSION_CARD_HEIGHT,
+            ]}
+          />
+        )}
+        {overview.data?.recentSessions.map(entry => (
+          <SessionCard
+            key={entry.session.id}
+            entry={entry}
+            onPress={() =>
+              navigation.navigate('SessionDetail', {
+                sessionId: entry.session.id,
+              })
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.sm } });

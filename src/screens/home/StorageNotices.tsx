@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Notice from '../../components/Notice';
+import { useStorageProblems } from '../../hooks/useStorageProblems';
+
+export default function StorageNotices(): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: problems } = useStorageProblems();
+  if (problems?.isNewerFormat) {
+    return (
+      <Notice
+        tone="error"
+        title={t('home.newerFormat.title')}
+        message={t('home.newerFormat.message')}
+      />
+    );
+  }
+  if (problems && problems.skippedRecordCount > 0) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('home.skippedRecords.title', {
+          count: problems.skippedRecordCount,
+        })}
+        message={t('home.skippedRecords.message')}
+      />
+    );
+  }
+  return null;
+}
