@@ -17,7 +17,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import Info from 'lucide-react-native/icons/info';
 import ListVideo from 'lucide-react-native/icons/list-video';
-import ListVideo from 'lucide-react-native/icons/list-video';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';

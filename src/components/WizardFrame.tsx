@@ -26,7 +26,7 @@ export default function WizardFrame({
   const styles = useStyles();
   const header = (
     <>
-      <ScreenHeader title={t(`wizardFrame.${step}.title`)}>
+      <ScreenHeader title={t(`wizardFrame.step${step}.title`)}>
         {headerActions}
       </ScreenHeader>
       <View style={styles.progress}>
@@ -42,7 +42,7 @@ export default function WizardFrame({
           {t('wizardFrame.progress', {
             step,
             stepCount: STEPS.length,
-            purpose: t(`wizardFrame.${step}.purpose`),
+            purpose: t(`wizardFrame.step${step}.purpose`),
           })}
         </AppText>
       </View>

@@ -1,8 +1,8 @@
 export const wizardFrame = {
   progress: 'Step {{step}} of {{stepCount}} · {{purpose}}',
-  1: { title: 'Session', purpose: 'Choose your marks' },
-  2: { title: 'Video', purpose: 'Add what was filmed' },
-  3: { title: 'Align', purpose: 'Match the video to your marks' },
-  4: { title: 'Clips', purpose: 'Choose and trim' },
-  5: { title: 'Export', purpose: 'Save your reel' },
+  step1: { title: 'Session', purpose: 'Choose your marks' },
+  step2: { title: 'Video', purpose: 'Add what was filmed' },
+  step3: { title: 'Align', purpose: 'Match the video to your marks' },
+  step4: { title: 'Clips', purpose: 'Choose and trim' },
+  step5: { title: 'Export', purpose: 'Save your reel' },
 } as const;
