@@ -3,6 +3,7 @@ import { EncodeError, type VideoEncoder } from '../../src/reels/VideoEncoder';
 import { Emitter } from '../../src/utils/Emitter';
 import { encodeMp4 } from './encodeMp4';
 
+/** A rejection with an EncodeError is passed on as it is. */
 interface BlobStore {
   readBlob: (sourceUri: string) => Promise<Blob>;
   writeBlob: (outputPath: string, blob: Blob) => Promise<void>;
@@ -26,15 +27,6 @@ export function createWebVideoEncoder({
   const progressEmitter = new Emitter<number>();
   let isCancelled = false;
 
-  async function createInput(sourceUri: string): Promise<Input> {
-    const blob = await readBlob(sourceUri).catch((cause: unknown) => {
-      throw new EncodeError('sourceMissing', `Cannot read ${sourceUri}`, {
-        cause,
-      });
-    });
-    return new Input({ formats: ALL_FORMATS, source: new BlobSource(blob) });
-  }
-
   return {
     async encodePlan(plan, outputPath) {
       isCancelled = false;
@@ -42,7 +34,11 @@ export function createWebVideoEncoder({
 
       async function openInput(sourceUri: string): Promise<Input> {
         const input =
-          inputsByUri.get(sourceUri) ?? (await createInput(sourceUri));
+          inputsByUri.get(sourceUri) ??
+          new Input({
+            formats: ALL_FORMATS,
+            source: new BlobSource(await readBlob(sourceUri)),
+          });
         inputsByUri.set(sourceUri, input);
         return input;
       }

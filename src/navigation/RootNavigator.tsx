@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import SnackbarProvider from '../components/SnackbarProvider';
 import HomeScreen from '../screens/HomeScreen';
+import ReelExportScreen from '../screens/ReelExportScreen';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from './createNavigationTheme';
 import type { RootStackParamList } from './types';
@@ -19,6 +20,7 @@ export default function RootNavigator(): ReactElement {
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="ReelExport" component={ReelExportScreen} />
           </Stack.Navigator>
         </BottomSheetModalProvider>
       </SnackbarProvider>

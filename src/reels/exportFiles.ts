@@ -13,6 +13,7 @@ import {
   type ReelOutput,
 } from './model';
 import { estimateSizeBytes } from './outputFormat';
+import type { RenderPlan } from './RenderPlan';
 
 /** One file that exporting the reel would write. */
 export interface ExportFile extends Pick<
@@ -20,6 +21,7 @@ export interface ExportFile extends Pick<
   'tagId' | 'clipCount' | 'durationMs' | 'poster'
 > {
   clips: Clip[];
+  plan: RenderPlan;
   sizeBytes: number;
 }
 
@@ -51,6 +53,7 @@ export function listExportFiles(
       clips,
       clipCount: clips.length,
       durationMs: computeReelDurationMs(clips),
+      plan,
       sizeBytes: estimateSizeBytes(plan),
       poster: {
         assetUri: getClipVideo(firstClip, videos).assetUri,

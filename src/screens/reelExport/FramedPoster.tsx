@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import AppText from '../../components/AppText';
+import VideoThumbnail from '../../components/VideoThumbnail';
+import type { ExportFile } from '../../reels/exportFiles';
+import type { PlanClip } from '../../reels/RenderPlan';
+import { createStylesHook, radius, spacing } from '../../theme';
+
+/** Positions the whole source frame so that its `sourceCrop` covers `contentRect`. */
+function getSourceStyle({ sourceCrop, contentRect }: PlanClip): ViewStyle {
+  const width = contentRect.width / sourceCrop.width;
+  const height = contentRect.height / sourceCrop.height;
+  return {
+    position: 'absolute',
+    left: `${100 * (contentRect.x - sourceCrop.x * width)}%`,
+    top: `${100 * (contentRect.y - sourceCrop.y * height)}%`,
+    width: `${100 * width}%`,
+    height: `${100 * height}%`,
+  };
+}
+
+/** A frame of `file` in the shape and crop of the export, with the file's format. */
+export default function FramedPoster({
+  file: { plan, poster },
+}: {
+  file: ExportFile;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, height, frameRate, isMuted } = plan;
+  const [firstClip] = plan.clips;
+  return (
+    <>
+      <View style={[styles.frame, { aspectRatio: width / height }]}>
+        {firstClip && (
+          <VideoThumbnail {...poster} style={getSourceStyle(firstClip)} />
+        )}
+      </View>
+      <View style={styles.badge}>
+        <AppText variant="labelSmall" color="onVideo" isTabular>
+          {t(isMuted ? 'reelExport.mutedFormat' : 'reelExport.format', {
+            width,
+            height,
+            frameRate,
+          })}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    frame: { height: '100%', overflow: 'hidden' },
+    badge: {
+      position: 'absolute',
+      left: spacing.sm,
+      bottom: spacing.sm,
+      maxWidth: '95%',
+      paddingHorizontal: 12,
+      paddingVertical: 7,
+      borderRadius: radius.pill,
+      backgroundColor: colors.videoOverlay,
+    },
+  }),
+);
