@@ -57,7 +57,6 @@ const icons = {
   film: Film,
   info: Info,
   listVideo: ListVideo,
-  sessions: ListVideo,
   minus: Minus,
   pause: Pause,
   play: Play,

@@ -21,7 +21,7 @@ export default function NavigationTiles({
   return (
     <View style={styles.row}>
       <Tile
-        icon="sessions"
+        icon="listVideo"
         title={t('home.sessions')}
         detail={
           sessionCount === undefined

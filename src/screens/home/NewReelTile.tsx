@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import { TAG_SWATCHES } from '../../tags/swatches';
-import { createStylesHook, radius, spacing } from '../../theme';
+import { createStylesHook, radius } from '../../theme';
 
 const clipColors = [TAG_SWATCHES.green, TAG_SWATCHES.yellow, TAG_SWATCHES.blue];
 
@@ -51,7 +51,7 @@ const useStyles = createStylesHook(colors =>
     artwork: {
       flexDirection: 'row',
       justifyContent: 'space-between',
-      marginBottom: spacing.xs,
+      marginBottom: 12,
     },
     clips: { flexDirection: 'row', gap: 6, transform: [{ rotate: '-8deg' }] },
     clip: {
