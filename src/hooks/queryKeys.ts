@@ -26,6 +26,8 @@ export const queryKeys = {
     ['marks', sessionId, 'firstPage'] as const,
 
   videos: ['videos'],
+  missingAssets: (assetUris: string[]) =>
+    ['videos', 'missingAssets', assetUris] as const,
   sessionVideos: (sessionId: string) =>
     ['videos', 'bySession', sessionId] as const,
 

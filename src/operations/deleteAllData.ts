@@ -7,11 +7,7 @@ import { seedStarterTags } from '../tags/store';
 const FILE_DIRECTORIES = ['reels', 'exports'];
 
 /** Receipts hold only ids, and keep a resent watch message from bringing data back. */
-const RETAINED_KEY_KINDS: KeyKind[] = [
-  'formatVersion',
-  'watchReceipts',
-  'journal',
-];
+const RETAINED_KEY_KINDS: KeyKind[] = ['formatVersion', 'watchReceipts'];
 
 /** Returns the app to its first launch. Videos in the photo library stay. */
 export async function deleteAllData({

@@ -50,6 +50,10 @@ function listChunkKeyNames(chunkCount: number): string[] {
   );
 }
 
+function listJournalKeyNames(chunkCount: number): string[] {
+  return [keyNames.journal, ...listChunkKeyNames(chunkCount)];
+}
+
 /**
  * Makes any set of writes and removals atomic. Changes that do not fit one `setMany`
  * are committed as a journal in one `setMany`, and then applied in repeatable steps.
@@ -87,12 +91,17 @@ export class JournaledStore {
     return texts;
   }
 
-  /** May include names that an unapplied journal removes. They read as null. */
+  /** Omits the journal's own keys. Keys that an unapplied journal removes are listed, and read as null. */
   async listKeyNames(): Promise<string[]> {
     const storedNames = await this.store.getAllKeys();
-    return this.journal === null
-      ? storedNames
-      : [...new Set([...storedNames, ...this.journal.changes.keys()])];
+    if (this.journal === null) {
+      return storedNames;
+    }
+    const names = new Set([...storedNames, ...this.journal.changes.keys()]);
+    listJournalKeyNames(this.journal.chunkCount).forEach(name =>
+      names.delete(name),
+    );
+    return [...names];
   }
 
   /** Rejects only when none of `changes` took effect. */
@@ -126,10 +135,7 @@ export class JournaledStore {
     for (const chunk of splitIntoChunks(writtenEntries, MAX_KEYS_PER_CALL)) {
       await this.store.setMany(Object.fromEntries(chunk));
     }
-    await this.store.removeMany([
-      keyNames.journal,
-      ...listChunkKeyNames(chunkCount),
-    ]);
+    await this.store.removeMany(listJournalKeyNames(chunkCount));
     this.journal = null;
   }
 

@@ -2,7 +2,7 @@
 export const keyNames = {
   formatVersion: 'formatVersion',
   journal: 'journal',
-  journalChunk: (chunkIndex: number): string => `journal/${chunkIndex}`,
+  journalChunk: (chunkIndex: number): string => `journalChunk/${chunkIndex}`,
   backupCount: 'backupCount',
   backup: (backupIndex: number): string => `backup/${backupIndex}`,
 

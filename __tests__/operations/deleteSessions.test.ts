@@ -1,0 +1,184 @@
+import { deleteAllData } from '../../src/operations/deleteAllData';
+import {
+  deleteSessions,
+  PURGE_DELAY_MS,
+  purgeDeletedSessions,
+  restoreSessions,
+  startPurgeSchedule,
+} from '../../src/operations/deleteSessions';
+import { runStartup } from '../../src/operations/runStartup';
+import { startPhoneSession } from '../../src/operations/sessionOperations';
+import { listUnfinishedReels, writeReel } from '../../src/reels/store';
+import { listTags } from '../../src/tags/store';
+import { writeVideo } from '../../src/videos/store';
+import {
+  createDataServices,
+  createMarkSeries,
+  readAllSessions,
+  readSessionMarks,
+  reopenDatabase,
+  seedSession,
+  waitForDatabase,
+  type DataServices,
+} from '../../test/createDataServices';
+import { createReelFixture } from '../../test/fixtures/reel';
+import { createVideoRefFixture } from '../../test/fixtures/videoRef';
+
+let services: DataServices;
+beforeEach(async () => {
+  services = createDataServices();
+  await seedSession(services, {}, createMarkSeries(120));
+  await services.database.write(async transaction => {
+    await writeVideo(transaction, createVideoRefFixture());
+    await writeReel(transaction, createReelFixture());
+  });
+  await services.fileStore.writeTextFile(
+    'reels/reel-1/reel.mp4',
+    'placeholder',
+  );
+});
+
+describe('deleteSessions', () => {
+  it('hides the session and its drafts', async () => {
+    await deleteSessions(services, ['session-1']);
+    expect(await readAllSessions(services)).toEqual([]);
+    expect(await services.database.read(listUnfinishedReels)).toEqual([]);
+  });
+
+  it("cancels the session's export", async () => {
+    const cancelRender = jest.spyOn(services.reelRenderer, 'cancelRender');
+    await services.database.write(transaction =>
+      writeReel(transaction, createReelFixture({ state: 'exporting' })),
+    );
+    await deleteSessions(services, ['session-1']);
+    expect(cancelRender).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('restoreSessions', () => {
+  it('brings back the marks, and a later purge leaves them and the video', async () => {
+    await deleteSessions(services, ['session-1']);
+    await restoreSessions(services, ['session-1']);
+    await purgeDeletedSessions(services);
+    expect(await readSessionMarks(services)).toEqual(createMarkSeries(120));
+    expect(services.videoLibrary.releasedAssetUris).toEqual([]);
+  });
+
+  it('ends a recording session when the device has since started another', async () => {
+    const { id } = await startPhoneSession(services);
+    await deleteSessions(services, [id]);
+    services.clock.advanceTime(1000);
+    await startPhoneSession(services);
+    await restoreSessions(services, [id]);
+    const sessions = await readAllSessions(services);
+    expect(sessions.map(({ state }) => state)).toEqual([
+      'recording',
+      'ended',
+      'ended',
+    ]);
+  });
+
+  it('rejects after the purge', async () => {
+    await deleteSessions(services, ['session-1']);
+    await purgeDeletedSessions(services);
+    await expect(
+      restoreSessions(services, ['session-1']),
+    ).rejects.toMatchObject({ code: 'sessionMissing' });
+  });
+});
+
+describe('purgeDeletedSessions', () => {
+  beforeEach(() => deleteSessions(services, ['session-1']));
+
+  it('leaves only a tombstone of the session', async () => {
+    await purgeDeletedSessions(services);
+    const entries = Object.entries(services.keyValueStore.getEntries());
+    expect(entries.filter(entry => entry.join().includes('session-1'))).toEqual(
+      [
+        [
+          'sessionTombstone/session-1',
+          '{"deletedAt":"2027-01-10T10:00:00.000Z"}',
+        ],
+      ],
+    );
+  });
+
+  it("deletes the reels' files", async () => {
+    await purgeDeletedSessions(services);
+    expect(services.fileStore.textByPath.size).toBe(0);
+  });
+
+  it('keeps a video that another session refers to', async () => {
+    await services.database.write(transaction =>
+      writeVideo(
+        transaction,
+        createVideoRefFixture({ id: 'video-2', sessionId: 'session-2' }),
+      ),
+    );
+    await purgeDeletedSessions(services);
+    expect(services.videoLibrary.releasedAssetUris).toEqual([]);
+  });
+
+  it('releases the video at the next launch when the app was killed first', async () => {
+    await runStartup(reopenDatabase(services));
+    expect(services.videoLibrary.releasedAssetUris).toEqual([
+      'videos/match.mp4',
+    ]);
+  });
+});
+
+describe('startPurgeSchedule', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    [PURGE_DELAY_MS - 1, 0],
+    [PURGE_DELAY_MS, 1],
+  ])(
+    '%i ms after a deletion has released %i videos',
+    async (delayMs, expectedCount) => {
+      startPurgeSchedule(services);
+      await deleteSessions(services, ['session-1']);
+      jest.advanceTimersByTime(delayMs);
+      await waitForDatabase(services);
+      expect(services.videoLibrary.releasedAssetUris).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});
+
+describe('deleteAllData', () => {
+  it('leaves only the format version, a tombstone and the tags', async () => {
+    await deleteAllData(services);
+    expect(Object.keys(services.keyValueStore.getEntries()).sort()).toEqual([
+      'allDataTombstone',
+      'formatVersion',
+      'tags',
+    ]);
+  });
+
+  it('restores the starter tags', async () => {
+    await deleteAllData(services);
+    expect(await services.database.read(listTags)).toHaveLength(6);
+  });
+
+  it('deletes reel files and list exports', async () => {
+    await services.fileStore.writeTextFile('exports/marks.csv', 'session');
+    await deleteAllData(services);
+    expect(services.fileStore.textByPath.size).toBe(0);
+  });
+
+  it('releases the picked videos', async () => {
+    services.videoLibrary.queuePick({});
+    await services.videoLibrary.pickVideos();
+    await deleteAllData(services);
+    expect(services.videoLibrary.releasedAssetUris).toHaveLength(1);
+  });
+
+  it('cancels an export', async () => {
+    const cancelRender = jest.spyOn(services.reelRenderer, 'cancelRender');
+    await deleteAllData(services);
+    expect(cancelRender).toHaveBeenCalledTimes(1);
+  });
+});
