@@ -1,9 +1,17 @@
-<resources>
+<?xml version="1.0" encoding="utf-8"?>
+<resources xmlns:tools="http://schemas.android.com/tools">
 
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_appearance</item>
+        <item name="colorAccent">@color/primary</item>
     </style>
 
+    <!-- Android 12 and later draw the launcher icon themselves. Earlier versions show the window background. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:statusBarColor">@color/background</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/background</item>
+    </style>
 </resources>
