@@ -6,6 +6,7 @@ import Controls from './preview/Controls';
 import OutputFiles from './preview/OutputFiles';
 import PhoneFrame from './preview/PhoneFrame';
 import './preview/preview.css';
+import './preview/textInputPolyfill';
 import VideoPicker from './preview/VideoPicker';
 import { loadSampleData } from './sampleData/loadSampleData';
 import { createDevServices } from './services/createDevServices';

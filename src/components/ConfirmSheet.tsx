@@ -10,6 +10,7 @@ interface ConfirmSheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  titleAction?: ReactNode;
   message?: string;
   confirmLabel: string;
   onConfirm: () => void;

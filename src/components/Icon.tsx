@@ -15,6 +15,11 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Info from 'lucide-react-native/icons/info';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import Minus from 'lucide-react-native/icons/minus';
@@ -34,9 +39,17 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Video from 'lucide-react-native/icons/video';
 import Watch from 'lucide-react-native/icons/watch';
 import X from 'lucide-react-native/icons/x';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTheme, type ColorName } from '../theme';
 
 const icons = {
+  shieldCheck: ShieldCheck,
+  arrowDown: ArrowDown,
+  arrowUp: ArrowUp,
+  gripVertical: GripVertical,
   alert: TriangleAlert,
   back: ArrowLeft,
   bookmark: Bookmark,
@@ -55,6 +68,11 @@ const icons = {
   error: CircleAlert,
   fileText: FileText,
   film: Film,
+  crosshair: Crosshair,
+  images: Images,
+  lock: Lock,
+  videoOff: VideoOff,
+  bookmarkPlus: BookmarkPlus,
   info: Info,
   listVideo: ListVideo,
   minus: Minus,

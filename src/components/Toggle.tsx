@@ -7,12 +7,14 @@ interface ToggleProps {
   /** Read by screen readers. */
   label: string;
   isOn: boolean;
+  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 export default function Toggle({
   label,
   isOn,
+  isDisabled = false,
   onChange,
 }: ToggleProps): ReactElement {
   const styles = useStyles();
@@ -22,6 +24,7 @@ export default function Toggle({
       role="switch"
       aria-label={label}
       aria-checked={isOn}
+      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >
@@ -31,6 +34,7 @@ export default function Toggle({
             styles.track,
             isOn && styles.trackOn,
             pressed && styles.pressed,
+            isDisabled && styles.disabled,
           ]}
         >
           <Animated.View
@@ -65,6 +69,7 @@ const useStyles = createStylesHook(colors =>
     },
     trackOn: { backgroundColor: colors.primary },
     pressed: { opacity: 0.7 },
+    disabled: { opacity: 0.4 },
     thumb: {
       width: 20,
       height: 20,

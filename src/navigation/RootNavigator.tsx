@@ -4,7 +4,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import SnackbarProvider from '../components/SnackbarProvider';
 import HomeScreen from '../screens/HomeScreen';
+import LicensesScreen from '../screens/LicensesScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import TagsScreen from '../screens/TagsScreen';
 import ReelExportScreen from '../screens/ReelExportScreen';
+import ReelSessionScreen from '../screens/ReelSessionScreen';
+import ReelVideoScreen from '../screens/ReelVideoScreen';
+import ReelAlignScreen from '../screens/ReelAlignScreen';
+import VideoMarkingScreen from '../screens/VideoMarkingScreen';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from './createNavigationTheme';
 import type { RootStackParamList } from './types';
@@ -20,7 +27,14 @@ export default function RootNavigator(): ReactElement {
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Tags" component={TagsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="ReelExport" component={ReelExportScreen} />
+            <Stack.Screen name="ReelSession" component={ReelSessionScreen} />
+            <Stack.Screen name="ReelVideo" component={ReelVideoScreen} />
+            <Stack.Screen name="ReelAlign" component={ReelAlignScreen} />
+            <Stack.Screen name="VideoMarking" component={VideoMarkingScreen} />
           </Stack.Navigator>
         </BottomSheetModalProvider>
       </SnackbarProvider>

@@ -7,6 +7,7 @@ export type RootStackParamList = {
   SessionDetail: { sessionId: string };
   Tags: undefined;
   Settings: undefined;
+  Licenses: undefined;
   ReelSession: undefined;
   ReelVideo: { reelId: string };
   ReelAlign: { reelId: string };

@@ -23,6 +23,9 @@ export const common = {
   markCount_other: '{{count}} marks',
   clipCount_one: '{{count}} clip',
   clipCount_other: '{{count}} clips',
+  preSec: 'Before a mark',
+  postSec: 'After a mark',
+  clipWindow: '{{preSec}} s / {{postSec}} s',
   markUnit_one: 'mark',
   markUnit_other: 'marks',
   recording: 'Recording',
@@ -42,7 +45,7 @@ export const common = {
   },
   watchStatus: {
     connected: 'Connected',
-    unreachable: 'Out of reach',
+    unreachable: 'Not connected',
     appNotInstalled: 'App not installed',
     notPaired: 'No watch',
     unsupported: 'Not supported',

@@ -9,7 +9,6 @@ export const home = {
   tags: 'Tags',
   watchTagCount: '{{count}} on watch',
   settings: 'Settings',
-  clipWindow: '{{preSec}} s / {{postSec}} s',
   recentSessions: 'Recent sessions',
   empty: 'No sessions yet. Start one on your watch or here.',
   newSession: 'New Session',

@@ -1,1 +1,50 @@
-export const tags = {} as const;
+export const tags = {
+  title: 'Tags',
+  summary: '{{count}} of {{limit}} on watch. Drag to change their order.',
+  empty: {
+    title: 'No tags yet',
+    message:
+      'Tags sort your marks, such as Goal or Key point. Up to 6 fit on your watch.',
+  },
+  newTag: 'New tag',
+  editTag: 'Edit tag',
+  editNamedTag: 'Edit {{name}}',
+  onWatch: 'Show on watch',
+  namedOnWatch: 'Show {{name}} on watch',
+  watchLimit: 'Your watch has room for 6 tags. Take one off first.',
+  name: 'Name',
+  nameRefusal: {
+    nameEmpty: 'Give the tag a name.',
+    nameTooLong: 'Use 24 characters or fewer.',
+    nameReserved: 'This name is kept for marks without a tag.',
+    nameTaken: 'You already have a tag with this name.',
+  },
+  color: 'Color',
+  swatch: {
+    green: 'Green',
+    blue: 'Blue',
+    yellow: 'Yellow',
+    purple: 'Purple',
+    red: 'Red',
+    teal: 'Teal',
+    orange: 'Orange',
+    pink: 'Pink',
+    lime: 'Lime',
+    indigo: 'Indigo',
+    brown: 'Brown',
+    silver: 'Silver',
+  },
+  ownClipLength: 'Own clip length',
+  ownClipLengthHint: 'For moments with a longer build-up',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  delete: {
+    action: 'Delete tag',
+    title: 'Delete “{{name}}”?',
+    message_zero: 'No marks have this tag.',
+    message_one: '{{count}} mark has this tag. Choose the tag it gets instead.',
+    message_other:
+      '{{count}} marks have this tag. Choose the tag they get instead.',
+    uncountedMessage: 'Choose the tag that its marks get instead.',
+  },
+} as const;

@@ -6,23 +6,14 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Logo from '../../components/Logo';
 import Touchable from '../../components/Touchable';
+import { watchStatusColors } from '../../components/watchStatusColors';
 import { useWatchStatus } from '../../hooks/useWatch';
 import {
   createStylesHook,
   MIN_TARGET_SIZE,
   radius,
   spacing,
-  type ColorName,
 } from '../../theme';
-import type { WatchStatus } from '../../watch/WatchLink';
-
-const statusColors: Record<WatchStatus, ColorName> = {
-  connected: 'success',
-  unreachable: 'warning',
-  appNotInstalled: 'warning',
-  notPaired: 'onSurfaceVariant',
-  unsupported: 'onSurfaceVariant',
-};
 
 export default function HomeHeader(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +40,7 @@ export default function HomeHeader(): ReactElement {
           style={styles.statusTarget}
         >
           <View style={styles.status}>
-            <Icon name="watch" size={16} color={statusColors[status]} />
+            <Icon name="watch" size={16} color={watchStatusColors[status]} />
             <AppText
               variant="labelSmall"
               numberOfLines={1}

@@ -44,7 +44,7 @@ export default function NavigationTiles({
       <Tile
         icon="settings"
         title={t('home.settings')}
-        detail={settings && t('home.clipWindow', settings)}
+        detail={settings && t('common.clipWindow', settings)}
         onPress={() => navigation.navigate('Settings')}
       />
     </View>

@@ -1,0 +1,27 @@
+import { WATCH_STATUSES } from '../../src/watch/WatchLink';
+import { test } from './capture';
+
+test('settings', async ({ preview, capture }) => {
+  await preview.pressButton('Settings');
+  await capture('settings-top');
+
+  await preview.getVisibleText('Privacy').scrollIntoViewIfNeeded();
+  for (const status of WATCH_STATUSES) {
+    await preview.setWatchStatus(status);
+    await capture(`settings-watch-${status}`);
+  }
+
+  await preview.getButton('Delete all data').scrollIntoViewIfNeeded();
+  await capture('settings-bottom');
+
+  await preview.watch.getByRole('button', { name: 'Start' }).click();
+  await preview.pressButton('Delete all data');
+  await capture('settings-delete-confirmation');
+
+  await preview.pressButton('Cancel');
+  await preview.pressButton('Open-source licenses');
+  await capture('settings-licenses');
+
+  await preview.pressButton(/^Inter/);
+  await capture('settings-license');
+});

@@ -1,0 +1,52 @@
+import { expect, test } from './capture';
+
+test('tags', async ({ page, preview, capture }) => {
+  const nameField = preview.phone.getByRole('textbox', { name: 'Name' });
+  await preview.loadSampleData();
+  await preview.pressButton('Tags');
+  await capture('tags-list');
+
+  await preview.phone.getByTestId('drag-handle').first().hover();
+  const box = await preview.phone
+    .getByTestId('drag-handle')
+    .nth(2)
+    .boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(box?.x ?? 0, box?.y ?? 0, { steps: 8 });
+  await capture('tags-reordering');
+  await page.mouse.up();
+
+  await preview.pressButton('New tag');
+  await nameField.fill('goal');
+  await preview.pressButton('Save');
+  await capture('tags-validation');
+
+  await nameField.fill('Wonderful counter-attack');
+  await preview.phone.getByRole('switch', { name: 'Own clip length' }).click();
+  await preview.setFault('Fail the next write');
+  await preview.pressButton('Save');
+  await preview.getButton('Retry').scrollIntoViewIfNeeded();
+  await capture('tags-write-failed');
+
+  await preview.pressButton('Retry');
+  await preview.phone.getByRole('switch', { name: 'Show Wonderful' }).click();
+  await capture('tags-watch-limit');
+
+  await preview.pressButton('Dismiss');
+  await preview.pressButton('Edit Goal');
+  await capture('tags-edit');
+
+  await preview.pressButton('Delete tag');
+  await preview.phone.getByRole('radio', { name: 'Highlight' }).click();
+  await capture('tags-delete');
+  await preview.pressButton('Delete');
+
+  const editButtons = preview.getButton(/^Edit /);
+  for (let tagCount = 6; tagCount > 0; tagCount -= 1) {
+    await expect(editButtons).toHaveCount(tagCount);
+    await editButtons.first().click();
+    await preview.pressButton('Delete tag');
+    await preview.pressButton('Delete');
+  }
+  await capture('tags-empty');
+});

@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/AppText';
+import EmptyState from '../components/EmptyState';
+import FloatingButton, {
+  FLOATING_BUTTON_CLEARANCE,
+} from '../components/FloatingButton';
+import ReadError from '../components/ReadError';
+import Screen from '../components/Screen';
+import ScreenHeader from '../components/ScreenHeader';
+import Skeleton from '../components/Skeleton';
+import { useTagMarkCounts, useTags } from '../hooks/useTags';
+import { MAX_WATCH_TAG_COUNT, type Tag } from '../tags/model';
+import { spacing } from '../theme';
+import DeleteTagSheet from './tags/DeleteTagSheet';
+import TagEditorSheet from './tags/TagEditorSheet';
+import TagList from './tags/TagList';
+import { TAG_ROW_HEIGHT } from './tags/TagRow';
+
+type OpenSheet = { type: 'editor'; tag?: Tag } | { type: 'delete'; tag: Tag };
+
+export default function TagsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const tagsQuery = useTags();
+  const { data: markCounts } = useTagMarkCounts();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const tags = tagsQuery.data ?? [];
+
+  const getMarkCount = (tag: Tag) => markCounts && (markCounts[tag.id] ?? 0);
+  const closeSheet = () => setSheet(null);
+
+  function renderContent(): ReactElement {
+    if (tagsQuery.isError) {
+      return <ReadError onRetry={tagsQuery.refetch} />;
+    }
+    if (tagsQuery.isPending) {
+      return (
+        <Skeleton
+          heights={Array<number>(MAX_WATCH_TAG_COUNT).fill(TAG_ROW_HEIGHT)}
+        />
+      );
+    }
+    if (tags.length === 0) {
+      return (
+        <EmptyState
+          icon="tag"
+          title={t('tags.empty.title')}
+          message={t('tags.empty.message')}
+        />
+      );
+    }
+    return (
+      <>
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {t('tags.summary', {
+            count: tags.filter(tag => tag.onWatch).length,
+            limit: MAX_WATCH_TAG_COUNT,
+          })}
+        </AppText>
+        <TagList
+          tags={tags}
+          getMarkCount={getMarkCount}
+          onEdit={tag => setSheet({ type: 'editor', tag })}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('tags.title')} />}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE },
+        ]}
+      >
+        {renderContent()}
+      </ScrollView>
+      {tagsQuery.isSuccess && (
+        <FloatingButton
+          label={t('tags.newTag')}
+          icon="plus"
+          variant="tonal"
+          onPress={() => setSheet({ type: 'editor' })}
+        />
+      )}
+      {sheet?.type === 'editor' && (
+        <TagEditorSheet
+          tag={sheet.tag}
+          tags={tags}
+          onDelete={tag => setSheet({ type: 'delete', tag })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'delete' && (
+        <DeleteTagSheet
+          tag={sheet.tag}
+          tags={tags}
+          markCount={getMarkCount(sheet.tag)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 12, paddingHorizontal: spacing.md },
+});
