@@ -7,6 +7,7 @@ import HomeScreen from '../screens/HomeScreen';
 import LicensesScreen from '../screens/LicensesScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TagsScreen from '../screens/TagsScreen';
+import ReelClipsScreen from '../screens/ReelClipsScreen';
 import ReelExportScreen from '../screens/ReelExportScreen';
 import ReelSessionScreen from '../screens/ReelSessionScreen';
 import ReelVideoScreen from '../screens/ReelVideoScreen';
@@ -30,6 +31,7 @@ export default function RootNavigator(): ReactElement {
             <Stack.Screen name="Tags" component={TagsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="ReelClips" component={ReelClipsScreen} />
             <Stack.Screen name="ReelExport" component={ReelExportScreen} />
             <Stack.Screen name="ReelSession" component={ReelSessionScreen} />
             <Stack.Screen name="ReelVideo" component={ReelVideoScreen} />

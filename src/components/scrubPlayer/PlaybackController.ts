@@ -1,0 +1,141 @@
+import { clamp } from '../../utils/clamp';
+import type { Clock } from '../../utils/Clock';
+import { Emitter } from '../../utils/Emitter';
+
+/** iOS emits no onSeek when the target is the current position. */
+export const SEEK_TIMEOUT_MS = 600;
+/** Limits the extrapolation when the player stalls between two progress events. */
+const MAX_EXTRAPOLATION_MS = 300;
+
+export interface PlaybackState {
+  positionMs: number;
+  isPlaying: boolean;
+  rate: number;
+}
+
+/** The playhead of one video. It sends its player one seek at a time, always to the latest position. */
+export class PlaybackController {
+  private state: PlaybackState = { positionMs: 0, isPlaying: false, rate: 1 };
+  private positionUpdateTimeMs = 0;
+  private stop: { atMs: number; returnToMs: number } | null = null;
+  private seekPlayer: ((positionMs: number) => void) | null = null;
+  private seekTimeout: ReturnType<typeof setTimeout> | null = null;
+  private hasQueuedSeek = false;
+  private readonly changeEmitter = new Emitter<void>();
+
+  readonly subscribe = this.changeEmitter.subscribe;
+
+  constructor(
+    readonly assetUri: string,
+    readonly durationMs: number,
+    private readonly clock: Clock,
+  ) {}
+
+  readonly getState = (): PlaybackState => this.state;
+
+  /** Returns the position of the frame on screen, which runs ahead of the last progress event. */
+  getCurrentPositionMs(): number {
+    const { positionMs, isPlaying, rate } = this.state;
+    if (!isPlaying || this.seekTimeout !== null) {
+      return positionMs;
+    }
+    const elapsedMs = Math.min(
+      this.clock.getMonotonicTimeMs() - this.positionUpdateTimeMs,
+      MAX_EXTRAPOLATION_MS,
+    );
+    return Math.min(Math.round(positionMs + elapsedMs * rate), this.durationMs);
+  }
+
+  seekTo(positionMs: number): void {
+    this.stop = null;
+    this.updateState({
+      positionMs: clamp(Math.round(positionMs), 0, this.durationMs),
+    });
+    this.hasQueuedSeek = true;
+    this.sendQueuedSeek();
+  }
+
+  showFrame(positionMs: number): void {
+    this.updateState({ isPlaying: false });
+    this.seekTo(positionMs);
+  }
+
+  play(): void {
+    if (this.state.positionMs >= this.durationMs) {
+      this.seekTo(0);
+    }
+    this.updateState({ isPlaying: true });
+  }
+
+  /** Plays a range, then shows the current frame again. */
+  playRange(inMs: number, outMs: number): void {
+    const returnToMs = this.state.positionMs;
+    this.seekTo(inMs);
+    this.stop = { atMs: outMs, returnToMs };
+    this.play();
+  }
+
+  /** Also seeks, so that the frame on screen is the one at `positionMs`. */
+  pause(): void {
+    this.showFrame(this.getCurrentPositionMs());
+  }
+
+  setRate(rate: number): void {
+    this.updateState({ rate });
+  }
+
+  /** Call it once the player has loaded. */
+  attachPlayer(seekPlayer: (positionMs: number) => void): void {
+    this.seekPlayer = seekPlayer;
+    this.hasQueuedSeek = true;
+    this.sendQueuedSeek();
+  }
+
+  detachPlayer(): void {
+    this.seekPlayer = null;
+    this.handleSeek();
+    this.updateState({ isPlaying: false });
+  }
+
+  readonly handleSeek = (): void => {
+    if (this.seekTimeout !== null) {
+      clearTimeout(this.seekTimeout);
+      this.seekTimeout = null;
+      this.positionUpdateTimeMs = this.clock.getMonotonicTimeMs();
+      this.sendQueuedSeek();
+    }
+  };
+
+  handleProgress(positionMs: number): void {
+    if (!this.state.isPlaying || this.seekTimeout !== null) {
+      return;
+    }
+    if (this.stop !== null && positionMs >= this.stop.atMs) {
+      this.showFrame(this.stop.returnToMs);
+    } else {
+      this.updateState({ positionMs: Math.min(positionMs, this.durationMs) });
+    }
+  }
+
+  /** A seek to the last frame ends the video too, and changes nothing. */
+  readonly handleEnd = (): void => {
+    if (this.state.isPlaying) {
+      this.showFrame(this.stop?.returnToMs ?? this.durationMs);
+    }
+  };
+
+  private sendQueuedSeek(): void {
+    if (this.hasQueuedSeek && this.seekPlayer && this.seekTimeout === null) {
+      this.hasQueuedSeek = false;
+      // The timeout starts afterwards, so an onSeek from inside this call does not end the seek.
+      this.seekPlayer(this.state.positionMs);
+      this.seekTimeout = setTimeout(this.handleSeek, SEEK_TIMEOUT_MS);
+    }
+  }
+
+  private updateState(changes: Partial<PlaybackState>): void {
+    this.state = { ...this.state, ...changes };
+    this.positionUpdateTimeMs = this.clock.getMonotonicTimeMs();
+    this.changeEmitter.emit();
+  }
+}

@@ -1,0 +1,103 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../context/ServicesContext';
+import {
+  isAssetMissing,
+  prepareVideoMarking,
+  removeVideo,
+  updateReelVideos,
+} from '../operations/videoOperations';
+import type { ReelSource } from '../reels/clipWindows';
+import {
+  applyCorrection,
+  listCameraVideos,
+  type Correction,
+} from '../videos/corrections';
+import type { VideoRef } from '../videos/model';
+import { queryKeys } from './queryKeys';
+import { useShowWriteError } from './useShowWriteError';
+
+/** Returns the ids of those `videos` whose file can no longer be read. Checked on every mount. */
+export function useMissingVideoIds(videos: VideoRef[]): string[] {
+  const services = useServices();
+  const assetUris = videos.map(video => video.assetUri);
+  const { data: missingFlags = [] } = useQuery({
+    queryKey: queryKeys.missingAssets(assetUris),
+    queryFn: () =>
+      Promise.all(assetUris.map(uri => isAssetMissing(services, uri))),
+    staleTime: 0,
+    gcTime: 0,
+  });
+  return videos.filter((_, index) => missingFlags[index]).map(({ id }) => id);
+}
+
+interface CorrectionRequest {
+  videoId: string;
+  correction: Correction;
+  /** Whether the reel's other videos of the same camera get the correction too. */
+  isForCamera: boolean;
+}
+
+/** Each function offers Retry after a failed write, and calls `onStored` once the write succeeds. */
+export interface VideoEditor {
+  /** Shows the correction at once. */
+  correctAlignment: (request: CorrectionRequest, onStored?: () => void) => void;
+  removeVideo: (videoId: string) => void;
+  prepareMarking: (onStored: () => void) => void;
+}
+
+function correctVideos(
+  videos: VideoRef[],
+  sessionStartedAt: string,
+  { videoId, correction, isForCamera }: CorrectionRequest,
+): VideoRef[] {
+  const video = videos.find(({ id }) => id === videoId);
+  if (video === undefined) {
+    return [];
+  }
+  const targets = isForCamera ? listCameraVideos(video, videos) : [video];
+  return applyCorrection(correction, video, targets, sessionStartedAt);
+}
+
+export function useVideoEditor({ reel, session }: ReelSource): VideoEditor {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const showWriteError = useShowWriteError();
+  const queryKey = queryKeys.sessionVideos(session.id);
+
+  function runWrite(write: () => Promise<void>, onStored?: () => void): void {
+    write().then(onStored, () => {
+      void queryClient.invalidateQueries({ queryKey });
+      showWriteError(() => runWrite(write, onStored));
+    });
+  }
+
+  function showCorrection(request: CorrectionRequest): void {
+    queryClient.setQueryData<VideoRef[]>(queryKey, (videos = []) => {
+      const corrected = correctVideos(
+        videos.filter(({ id }) => reel.videoRefIds.includes(id)),
+        session.startedAt,
+        request,
+      );
+      return videos.map(
+        video => corrected.find(({ id }) => id === video.id) ?? video,
+      );
+    });
+  }
+
+  return {
+    correctAlignment(request, onStored) {
+      showCorrection(request);
+      runWrite(
+        () =>
+          updateReelVideos(services, reel.id, stored =>
+            correctVideos(stored.videos, stored.session.startedAt, request),
+          ),
+        onStored,
+      );
+    },
+    removeVideo: videoId =>
+      runWrite(() => removeVideo(services, { reelId: reel.id, videoId })),
+    prepareMarking: onStored =>
+      runWrite(() => prepareVideoMarking(services, reel.id), onStored),
+  };
+}

@@ -1,0 +1,110 @@
+import type { ReelSource } from '../reels/clipWindows';
+import { listReels, readReel, updateReel } from '../reels/store';
+import type { Services } from '../services/Services';
+import type { Reader } from '../storage/Transaction';
+import { arrangeVideos } from '../videos/arrangeVideos';
+import type { VideoRef } from '../videos/model';
+import {
+  deleteVideo,
+  listAllVideos,
+  readVideo,
+  writeVideo,
+} from '../videos/store';
+import { discardReel, readReelSource } from './reelDrafts';
+
+type VideoServices = Pick<Services, 'database' | 'videoLibrary'>;
+
+export async function requireReelSource(
+  reader: Reader,
+  reelId: string,
+): Promise<ReelSource> {
+  const source = await readReelSource(reader, reelId);
+  if (source === null) {
+    throw new Error(`No reel has reelId ${reelId}`);
+  }
+  return source;
+}
+
+/** Releases those of `assetUris` that no stored video references. */
+export async function releaseUnusedAssets(
+  { database, videoLibrary }: VideoServices,
+  assetUris: string[],
+): Promise<void> {
+  const videos = await database.read(listAllVideos);
+  for (const assetUri of assetUris) {
+    if (!videos.some(video => video.assetUri === assetUri)) {
+      await videoLibrary.releaseVideo(assetUri);
+    }
+  }
+}
+
+export function isAssetMissing(
+  { videoLibrary }: Pick<Services, 'videoLibrary'>,
+  assetUri: string,
+): Promise<boolean> {
+  return videoLibrary.getFileSize(assetUri).then(
+    () => false,
+    () => true,
+  );
+}
+
+/** Takes a video out of a reel. With its last reel, it leaves the session and is released. */
+export async function removeVideo(
+  services: VideoServices,
+  { reelId, videoId }: { reelId: string; videoId: string },
+): Promise<void> {
+  const assetUris = await services.database.write(async transaction => {
+    await updateReel(transaction, reelId, reel => ({
+      ...reel,
+      videoRefIds: reel.videoRefIds.filter(id => id !== videoId),
+    }));
+    const video = await readVideo(transaction, videoId);
+    if (video === null) {
+      return [];
+    }
+    const reels = await listReels(transaction, video.sessionId);
+    if (!reels.some(reel => reel.videoRefIds.includes(videoId))) {
+      await deleteVideo(transaction, videoId);
+    }
+    return [video.assetUri];
+  });
+  await releaseUnusedAssets(services, assetUris);
+}
+
+/** Replaces some of a reel's videos with the result of `update`, in one transaction. */
+export function updateReelVideos(
+  { database }: Pick<Services, 'database'>,
+  reelId: string,
+  update: (source: ReelSource) => VideoRef[],
+): Promise<void> {
+  return database.write(async transaction => {
+    for (const video of update(await requireReelSource(transaction, reelId))) {
+      await writeVideo(transaction, video);
+    }
+  });
+}
+
+/** Prepares the videos of a session without marks for marking while watching. */
+export function prepareVideoMarking(
+  services: Pick<Services, 'database'>,
+  reelId: string,
+): Promise<void> {
+  return updateReelVideos(services, reelId, ({ videos, session }) =>
+    arrangeVideos(videos, session.startedAt),
+  );
+}
+
+/** Deletes a draft that has no video and no clip edits. */
+export async function discardEmptyDraft(
+  services: Pick<Services, 'database' | 'fileStore'>,
+  reelId: string,
+): Promise<void> {
+  const reel = await services.database.read(reader => readReel(reader, reelId));
+  if (
+    reel?.state === 'draft' &&
+    reel.videoRefIds.length === 0 &&
+    Object.keys(reel.markEdits).length === 0
+  ) {
+    await discardReel(services, reelId);
+  }
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import { useReelEditor } from '../../hooks/useReelEditor';
+import type { ReelSource } from '../../reels/clipWindows';
+import { setReelStep } from '../../reels/edits';
+import { listCoveredMarks } from '../../videos/coverage';
+import type { VideoRef } from '../../videos/model';
+
+interface AlignFooterProps {
+  source: ReelSource;
+  video: VideoRef;
+  uncheckedVideos: VideoRef[];
+  /** The videos that a confirmation of `video` applies to. */
+  correctedVideos: VideoRef[];
+  onConfirm: (onStored: () => void) => void;
+  onSelectVideo: (videoId: string) => void;
+}
+
+/** Leads through each video that needs a check, and then to the clips. */
+export default function AlignFooter({
+  source: { reel, session, marks, videos },
+  video,
+  uncheckedVideos,
+  correctedVideos,
+  onConfirm,
+  onSelectVideo,
+}: AlignFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { editReel } = useReelEditor(reel.id);
+  const isUnchecked = uncheckedVideos.includes(video);
+  const nextVideo = uncheckedVideos.find(
+    other => !isUnchecked || !correctedVideos.includes(other),
+  );
+
+  function advance(): void {
+    if (nextVideo) {
+      onSelectVideo(nextVideo.id);
+    } else {
+      editReel(current => setReelStep(current, 4));
+      navigation.navigate('ReelClips', { reelId: reel.id });
+    }
+  }
+
+  if (isUnchecked && video.createdAt === null) {
+    return <Button label={t('common.continue')} disabled />;
+  }
+  if (isUnchecked) {
+    return (
+      <Button
+        label={
+          nextVideo
+            ? t('reelAlign.confirmAndCheckNext')
+            : t('reelAlign.confirmAndContinue')
+        }
+        icon="check"
+        onPress={() => onConfirm(advance)}
+      />
+    );
+  }
+  const hasClips = videos.some(
+    other => listCoveredMarks(other, session, marks).length > 0,
+  );
+  return (
+    <Button
+      label={nextVideo ? t('reelAlign.checkNext') : t('common.continue')}
+      disabled={!nextVideo && !hasClips}
+      onPress={advance}
+    />
+  );
+}

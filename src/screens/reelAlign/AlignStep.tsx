@@ -1,0 +1,166 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePlaybackController } from '../../components/scrubPlayer/usePlayback';
+import { usePositionedMarks } from '../../components/scrubPlayer/usePositionedMarks';
+import VideoScrubber from '../../components/scrubPlayer/VideoScrubber';
+import VideoSelector from '../../components/VideoSelector';
+import WizardFrame from '../../components/WizardFrame';
+import { useVideoEditor } from '../../hooks/useVideos';
+import type { ReelSource } from '../../reels/clipWindows';
+import { spacing } from '../../theme';
+import { listCameraVideos, type Correction } from '../../videos/corrections';
+import type { VideoRef } from '../../videos/model';
+import AddMarkAction from './AddMarkAction';
+import AlignFooter from './AlignFooter';
+import AlignmentNotice from './AlignmentNotice';
+import CameraToggle from './CameraToggle';
+import CandidatePicker from './CandidatePicker';
+import MarkControls from './MarkControls';
+import { useSelectedMark } from './useSelectedMark';
+
+interface AlignStepProps {
+  source: ReelSource;
+  /** The reel's videos in time order. */
+  videos: VideoRef[];
+  uncheckedVideos: VideoRef[];
+  video: VideoRef;
+  onSelectVideo: (videoId: string) => void;
+}
+
+export default function AlignStep({
+  source,
+  videos,
+  uncheckedVideos,
+  video,
+  onSelectVideo,
+}: AlignStepProps): ReactElement {
+  const { correctAlignment } = useVideoEditor(source);
+  const controller = usePlaybackController(video);
+  const positionedMarks = usePositionedMarks(source, video);
+  const [selection, selectMark] = useSelectedMark(source, video, controller);
+  const [isForCamera, setIsForCamera] = useState(true);
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const layoutRef = useRef({ viewportHeight: 0, controlsBottom: 0 });
+  const cameraVideos = listCameraVideos(video, videos);
+  const clipWindow = selection?.clipWindow;
+
+  function correct(correction: Correction, onStored?: () => void): void {
+    // The default video and mark depend on the alignment, and must not change under the user.
+    onSelectVideo(video.id);
+    selectMark(
+      correction.type === 'chooseCandidate'
+        ? null
+        : (selection?.mark.id ?? null),
+    );
+    correctAlignment({ videoId: video.id, correction, isForCamera }, onStored);
+  }
+
+  function playFromPlayhead(): void {
+    if (clipWindow?.positionMs === controller.getState().positionMs) {
+      controller.playRange(clipWindow.inMs, clipWindow.outMs);
+    } else {
+      controller.play();
+    }
+  }
+
+  /** On a small phone, brings "This frame is the mark" into view. */
+  function revealControls(): void {
+    const { viewportHeight, controlsBottom } = layoutRef.current;
+    const y = Math.max(0, controlsBottom - viewportHeight);
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  return (
+    <WizardFrame
+      step={3}
+      headerActions={
+        <AddMarkAction
+          source={source}
+          video={video}
+          controller={controller}
+          onAdded={selectMark}
+        />
+      }
+      footer={
+        <AlignFooter
+          source={source}
+          video={video}
+          uncheckedVideos={uncheckedVideos}
+          correctedVideos={isForCamera ? cameraVideos : [video]}
+          onConfirm={onStored => correct({ type: 'confirm' }, onStored)}
+          onSelectVideo={onSelectVideo}
+        />
+      }
+    >
+      <VideoScrubber
+        controller={controller}
+        marks={positionedMarks}
+        clipRange={clipWindow}
+        onPlay={playFromPlayhead}
+        onScrubStart={revealControls}
+      />
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent: { layout } }) => {
+          layoutRef.current.viewportHeight = layout.height;
+        }}
+      >
+        <View
+          style={styles.controls}
+          onLayout={({ nativeEvent: { layout } }) => {
+            layoutRef.current.controlsBottom = layout.height;
+          }}
+        >
+          <VideoSelector
+            videos={videos}
+            selectedVideo={video}
+            uncheckedVideos={uncheckedVideos}
+            onSelect={onSelectVideo}
+          />
+          <AlignmentNotice
+            source={source}
+            video={video}
+            coveredCount={positionedMarks.length}
+          />
+          {selection && (
+            <MarkControls
+              source={source}
+              selection={selection}
+              alignOffsetMs={video.alignOffsetMs}
+              onSelectMark={selectMark}
+              onNudge={deltaMs => correct({ type: 'nudge', deltaMs })}
+              onAlignToFrame={() => {
+                controller.pause();
+                const { positionMs } = controller.getState();
+                const markTimestamp = selection.mark.timestamp;
+                correct({ type: 'alignMark', markTimestamp, positionMs });
+              }}
+            />
+          )}
+        </View>
+        {cameraVideos.length > 1 && (
+          <CameraToggle
+            videoCount={cameraVideos.length}
+            isOn={isForCamera}
+            onChange={setIsForCamera}
+          />
+        )}
+        <CandidatePicker
+          source={source}
+          video={video}
+          onChoose={timeSource =>
+            correct({ type: 'chooseCandidate', source: timeSource })
+          }
+        />
+      </ScrollView>
+    </WizardFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  controls: { gap: spacing.sm },
+});

@@ -1,0 +1,53 @@
+import { useEffect, useState } from 'react';
+import type { PlaybackController } from '../../components/scrubPlayer/PlaybackController';
+import {
+  computeClipWindows,
+  type ClipWindow,
+  type ReelSource,
+} from '../../reels/clipWindows';
+import type { Mark } from '../../sessions/model';
+import { computeVideoOffsetMs } from '../../videos/coverage';
+import type { VideoRef } from '../../videos/model';
+
+export interface SelectedMark {
+  mark: Mark;
+  markIndex: number;
+  /** Undefined when the mark is outside the video. */
+  clipWindow: ClipWindow | undefined;
+}
+
+/** The mark that is being checked, by default the video's first. The player follows its position. */
+export function useSelectedMark(
+  source: ReelSource,
+  video: VideoRef,
+  controller: PlaybackController,
+): [SelectedMark | null, selectMark: (markId: string | null) => void] {
+  const { session, marks } = source;
+  const [choice, setChoice] = useState<{
+    videoId: string;
+    markId: string | null;
+  }>();
+  const chosenMarkId = choice?.videoId === video.id ? choice.markId : null;
+  const videoOffsetMs = computeVideoOffsetMs(video, session);
+  const mark =
+    marks.find(({ id }) => id === chosenMarkId) ??
+    marks.find(({ offsetMs }) => offsetMs >= videoOffsetMs) ??
+    marks[0];
+  const [clipWindow] = computeClipWindows({
+    ...source,
+    marks: mark ? [mark] : [],
+    videos: [video],
+  }).windows;
+
+  const positionMs = clipWindow?.positionMs;
+  useEffect(() => {
+    if (positionMs !== undefined) {
+      controller.showFrame(positionMs);
+    }
+  }, [controller, positionMs]);
+
+  return [
+    mark ? { mark, markIndex: marks.indexOf(mark), clipWindow } : null,
+    markId => setChoice({ videoId: video.id, markId }),
+  ];
+}

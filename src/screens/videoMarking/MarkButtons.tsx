@@ -1,0 +1,128 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import ColorDot from '../../components/ColorDot';
+import type { PlaybackController } from '../../components/scrubPlayer/PlaybackController';
+import Touchable from '../../components/Touchable';
+import { useTagAppearance } from '../../hooks/useTagAppearance';
+import type { Mark } from '../../sessions/model';
+import type { Tag } from '../../tags/model';
+import {
+  createStylesHook,
+  getTintColor,
+  MIN_TARGET_SIZE,
+  radius,
+  spacing,
+} from '../../theme';
+import { formatPreciseOffset } from '../../utils/formatOffset';
+
+interface MarkButtonsProps {
+  tags: Tag[];
+  controller: PlaybackController;
+  lastMark: Mark | undefined;
+  onMark: (positionMs: number, tagId: string | null) => void;
+}
+
+export default function MarkButtons({
+  tags,
+  controller,
+  lastMark,
+  onMark,
+}: MarkButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getTagAppearance = useTagAppearance();
+  const touchDownPositionMsRef = useRef<number | null>(null);
+
+  // The position is taken at touch-down and stored at release, since a touch can become a scroll.
+  function rememberPosition(): void {
+    touchDownPositionMsRef.current = controller.getCurrentPositionMs();
+  }
+
+  // A screen reader's activation has no touch-down.
+  function storeMark(tagId: string | null): void {
+    onMark(
+      touchDownPositionMsRef.current ?? controller.getCurrentPositionMs(),
+      tagId,
+    );
+    touchDownPositionMsRef.current = null;
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('videoMarking.mark')}
+        onPressIn={rememberPosition}
+        onPress={() => storeMark(null)}
+        style={styles.markButton}
+      >
+        <AppText variant="display" color="onMark">
+          {t('videoMarking.mark')}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="onMark"
+          aria-live="polite"
+          isTabular
+          isCentered
+        >
+          {lastMark
+            ? t('videoMarking.lastMark', {
+                name: getTagAppearance(
+                  tags.find(({ id }) => id === lastMark.tagId),
+                ).name,
+                time: formatPreciseOffset(lastMark.offsetMs),
+              })
+            : t('videoMarking.hint')}
+        </AppText>
+      </Touchable>
+      <View style={styles.tags}>
+        {tags.map(({ id, name, colorHex }) => (
+          <Touchable
+            key={id}
+            aria-label={t('videoMarking.markWithTag', { name })}
+            onPressIn={rememberPosition}
+            onPress={() => storeMark(id)}
+            style={[
+              styles.tagButton,
+              { backgroundColor: getTintColor(colorHex) },
+            ]}
+          >
+            <ColorDot colorHex={colorHex} />
+            <AppText variant="label" numberOfLines={1} style={styles.tagName}>
+              {name}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    markButton: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.sm,
+      borderRadius: radius.sheet,
+      backgroundColor: colors.mark,
+    },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    tagButton: {
+      flexGrow: 1,
+      minWidth: '30%',
+      maxWidth: '100%',
+      minHeight: MIN_TARGET_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+      paddingHorizontal: spacing.sm,
+      borderRadius: radius.video,
+    },
+    tagName: { flexShrink: 1 },
+  }),
+);

@@ -1,0 +1,108 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { usePlaybackController } from '../../components/scrubPlayer/usePlayback';
+import { usePositionedMarks } from '../../components/scrubPlayer/usePositionedMarks';
+import VideoScrubber from '../../components/scrubPlayer/VideoScrubber';
+import VideoSelector from '../../components/VideoSelector';
+import { useReelEditor } from '../../hooks/useReelEditor';
+import { useVideoMarker } from '../../hooks/useVideoMarker';
+import type { ReelSource } from '../../reels/clipWindows';
+import { setReelStep } from '../../reels/edits';
+import { spacing } from '../../theme';
+import type { VideoRef } from '../../videos/model';
+import MarkButtons from './MarkButtons';
+import SpeedPill from './SpeedPill';
+
+interface VideoMarkerProps {
+  source: ReelSource;
+  /** The reel's videos in time order. */
+  videos: VideoRef[];
+  video: VideoRef;
+  onSelectVideo: (videoId: string) => void;
+}
+
+export default function VideoMarker({
+  source,
+  videos,
+  video,
+  onSelectVideo,
+}: VideoMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { reel, session, marks, tags } = source;
+  const { editReel } = useReelEditor(reel.id);
+  const controller = usePlaybackController(video);
+  const positionedMarks = usePositionedMarks(source, video);
+  const [addedMarkIds, setAddedMarkIds] = useState<string[]>([]);
+  const { markPosition, undoMark } = useVideoMarker(session, video, ({ id }) =>
+    setAddedMarkIds(ids => [id, ...ids]),
+  );
+  const markById = new Map(marks.map(mark => [mark.id, mark]));
+  const lastMark = markById.get(
+    addedMarkIds.find(id => markById.has(id)) ?? '',
+  );
+
+  // Marks made on a video are aligned with it, so step 3 is only kept for going back.
+  function openClips(): void {
+    const params = { reelId: reel.id };
+    editReel(current => setReelStep(current, 4));
+    navigation.dispatch(StackActions.replace('ReelAlign', params));
+    navigation.navigate('ReelClips', params);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('videoMarking.title')}>
+          {' '}
+          <Button
+            label={t('common.undo')}
+            aria-label={t('videoMarking.undoLabel')}
+            icon="undo"
+            variant="text"
+            isCompact
+            disabled={lastMark === undefined}
+            onPress={() => lastMark && undoMark(lastMark)}
+          />
+        </ScreenHeader>
+      }
+      footer={
+        <Button
+          label={
+            marks.length === 0
+              ? t('common.continue')
+              : t('videoMarking.continueWithCount', { count: marks.length })
+          }
+          disabled={marks.length === 0}
+          onPress={openClips}
+        />
+      }
+    >
+      <VideoScrubber controller={controller} marks={positionedMarks}>
+        <SpeedPill controller={controller} />
+      </VideoScrubber>
+      <ScrollView contentContainerStyle={styles.content}>
+        <VideoSelector
+          videos={videos}
+          selectedVideo={video}
+          onSelect={onSelectVideo}
+        />
+        <MarkButtons
+          tags={tags}
+          lastMark={lastMark}
+          controller={controller}
+          onMark={markPosition}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+});
