@@ -42,7 +42,8 @@ export default defineConfig({
     })),
   ],
   webServer: {
-    command: `vite build --logLevel error --outDir ${buildDirectory} && vite preview --outDir ${buildDirectory} --port ${port} --strictPort`,
+    // --bypass-lock allows concurrent runs, each with its own PREVIEW_PORT and build directory.
+    command: `vite build --logLevel error --outDir ${buildDirectory} && vite preview --outDir ${buildDirectory} --port ${port} --strictPort --bypass-lock`,
     url: `http://127.0.0.1:${port}`,
     timeout: 300_000,
   },
