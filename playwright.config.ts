@@ -43,7 +43,7 @@ export default defineConfig({
   ],
   webServer: {
     // --bypass-lock allows concurrent runs, each with its own PREVIEW_PORT and build directory.
-    command: `vite build --logLevel error --outDir ${buildDirectory} && vite preview --outDir ${buildDirectory} --port ${port} --strictPort --bypass-lock`,
+    command: `vite build --logLevel error --bypass-lock --outDir ${buildDirectory} && vite preview --outDir ${buildDirectory} --port ${port} --strictPort --bypass-lock`,
     url: `http://127.0.0.1:${port}`,
     timeout: 300_000,
   },
