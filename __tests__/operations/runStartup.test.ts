@@ -38,6 +38,12 @@ describe('runStartup', () => {
     ).toMatchObject({ state: 'failed' });
   });
 
+  it('deletes the list exports of earlier launches', async () => {
+    await services.fileStore.writeTextFile('exports/marks.csv', 'session');
+    await runStartup(services);
+    expect(services.fileStore.textByPath.size).toBe(0);
+  });
+
   it('leaves data of a newer format as it is', async () => {
     services = createDataServices({ formatVersion: '2' });
     await runStartup(services);

@@ -3,8 +3,7 @@ import { formatTimestamp } from '../sessions/rules';
 import { allDataTombstoneKey } from '../sessions/tombstones';
 import { parseKeyName, type KeyKind } from '../storage/keyNames';
 import { seedStarterTags } from '../tags/store';
-
-const FILE_DIRECTORIES = ['reels', 'exports'];
+import { EXPORT_DIRECTORY, REEL_DIRECTORY } from './fileDirectories';
 
 /** Receipts hold only ids, and keep a resent watch message from bringing data back. */
 const RETAINED_KEY_KINDS: KeyKind[] = ['formatVersion', 'watchReceipts'];
@@ -25,9 +24,8 @@ export async function deleteAllData({
 
   const deletion = database.write(async transaction => {
     // The files go first. After an interruption the records are still there to delete again.
-    for (const directory of FILE_DIRECTORIES) {
-      await fileStore.deletePath(directory);
-    }
+    await fileStore.deletePath(REEL_DIRECTORY);
+    await fileStore.deletePath(EXPORT_DIRECTORY);
     await videoLibrary.releaseAllVideos();
 
     for (const keyName of await transaction.listKeyNames('')) {

@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import { seedStarterTags } from '../tags/store';
 import { purgeDeletedSessions } from './deleteSessions';
+import { EXPORT_DIRECTORY } from './fileDirectories';
 import { recoverInterruptedExports } from './recoverInterruptedExports';
 
 /**
@@ -19,5 +20,7 @@ export async function runStartup(
     services.database.write(seedStarterTags),
     purgeDeletedSessions(services),
     recoverInterruptedExports(services),
+    // A list export only has to last until the receiving app has read it.
+    services.fileStore.deletePath(EXPORT_DIRECTORY),
   ]);
 }
