@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import TagChip from '../../../components/TagChip';
+import Toggle from '../../../components/Toggle';
+import Touchable from '../../../components/Touchable';
+import VideoThumbnail from '../../../components/VideoThumbnail';
+import { getClipVideo } from '../../../reels/clipQueries';
+import { setClipIncluded } from '../../../reels/edits';
+import type { Clip } from '../../../reels/model';
+import { radius, spacing } from '../../../theme';
+import { formatOffset } from '../../../utils/formatOffset';
+import type { ClipEditor } from '../useClipEditor';
+import Trimmer from './Trimmer';
+import type { TimeRange } from './trimRanges';
+
+interface ClipCardProps {
+  editor: ClipEditor;
+  clip: Clip;
+  isSelected: boolean;
+  onPress: () => void;
+  onHeightChange: (height: number) => void;
+}
+
+export default function ClipCard({
+  editor,
+  clip,
+  isSelected,
+  onPress,
+  onHeightChange,
+}: ClipCardProps): ReactElement {
+  const { t } = useTranslation();
+  // Tied to the clip, so that it shows until the edit arrives and never on a recycled card.
+  const [drag, setDrag] = useState<{ clip: Clip; range: TimeRange } | null>(
+    null,
+  );
+  const range = drag?.clip === clip ? drag.range : clip;
+  const video = getClipVideo(clip, editor.videos);
+  const label = editor.getClipLabel(clip);
+  const rangeText = t('reelClips.clip.range', {
+    start: formatOffset(range.inMs),
+    end: formatOffset(range.outMs),
+    duration: ((range.outMs - range.inMs) / 1000).toFixed(1),
+  });
+
+  return (
+    <Card
+      isSelected={isSelected}
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <Touchable
+          aria-label={`${label}, ${rangeText}`}
+          aria-expanded={isSelected}
+          accessibilityHint={t('reelClips.clip.trimHint')}
+          onPress={onPress}
+          style={styles.summary}
+        >
+          <VideoThumbnail
+            assetUri={video.assetUri}
+            positionMs={clip.marks[0].positionMs}
+            style={[styles.thumbnail, !clip.included && styles.excluded]}
+          />
+          <View style={styles.text}>
+            <View style={styles.tagRow}>
+              <TagChip tag={editor.getTag(clip.tagId)} />
+              {clip.marks.length > 1 && (
+                <AppText
+                  variant="labelSmall"
+                  color="onSurfaceVariant"
+                  isTabular
+                >
+                  {t('reelClips.clip.moreMarks', {
+                    count: clip.marks.length - 1,
+                  })}
+                </AppText>
+              )}
+            </View>
+            <AppText
+              variant="caption"
+              color="onSurfaceVariant"
+              isTabular
+              style={!clip.included && styles.excludedRange}
+            >
+              {rangeText}
+            </AppText>
+          </View>
+        </Touchable>
+        <Toggle
+          label={t('reelClips.clip.include', { clip: label })}
+          isOn={clip.included}
+          onChange={isOn =>
+            editor.editReel(reel => setClipIncluded(reel, clip, isOn))
+          }
+        />
+      </View>
+      {isSelected && (
+        <Trimmer
+          editor={editor}
+          clip={clip}
+          video={video}
+          range={range}
+          onRangeChange={draggedRange => setDrag({ clip, range: draggedRange })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    borderRadius: 12,
+  },
+  thumbnail: { width: 84, height: 52, borderRadius: radius.chip + 4 },
+  excluded: { opacity: 0.35 },
+  excludedRange: { textDecorationLine: 'line-through' },
+  text: { flex: 1, gap: spacing.xs },
+  tagRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

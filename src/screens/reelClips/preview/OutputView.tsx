@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
+import {
+  evaluateLayers,
+  getBackgroundColorHex,
+  NEUTRAL_VALUES,
+} from '../../../reels/planQueries';
+import { DEFAULT_BACKGROUND_COLOR_HEX } from '../../../reels/transitions';
+import type { Size } from './sizes';
+import LayerView from './LayerView';
+import SourceFrame from './SourceFrame';
+import type { TrackPlayer } from './TrackPlayer';
+import TrackVideo from './TrackVideo';
+import { usePreviewValue, type Preview } from './usePreview';
+
+const HIDDEN_VALUES = { ...NEUTRAL_VALUES, opacity: 0 };
+
+interface OutputViewProps {
+  preview: Preview;
+  size: Size;
+  isMuted: boolean;
+  onError: () => void;
+}
+
+/** The picture that the export would have at the playhead: a background and one layer per track. */
+export default function OutputView(props: OutputViewProps): ReactElement {
+  const { controller, frame, visiblePlan } = props.preview;
+  const backgroundStyle = useAnimatedStyle(() => {
+    const plan = visiblePlan.get();
+    return {
+      backgroundColor: plan
+        ? getBackgroundColorHex(plan, frame.get())
+        : DEFAULT_BACKGROUND_COLOR_HEX,
+    };
+  });
+  return (
+    <Animated.View
+      testID="preview-output"
+      style={[styles.output, props.size, backgroundStyle]}
+    >
+      {controller.players.map(player => (
+        <TrackLayer key={player.track} player={player} {...props} />
+      ))}
+    </Animated.View>
+  );
+}
+
+function TrackLayer({
+  size,
+  ...videoProps
+}: OutputViewProps & { player: TrackPlayer }): ReactElement {
+  const { preview, player } = videoProps;
+  const { frame, visiblePlan } = preview;
+  const { track } = player;
+  const clip = usePreviewValue(preview, () => player.clip);
+  const values = useDerivedValue(() => {
+    const plan = visiblePlan.get();
+    const layers = plan ? evaluateLayers(plan, frame.get()) : [];
+    return (
+      layers.find(layer => layer.clip.track === track)?.values ?? HIDDEN_VALUES
+    );
+  });
+  return (
+    <LayerView values={values} size={size} canBlur>
+      {clip && (
+        <SourceFrame framing={clip}>
+          <TrackVideo
+            key={clip.sourceUri}
+            sourceUri={clip.sourceUri}
+            {...videoProps}
+          />
+        </SourceFrame>
+      )}
+    </LayerView>
+  );
+}
+
+const styles = StyleSheet.create({
+  output: { overflow: 'hidden', pointerEvents: 'none' },
+});
