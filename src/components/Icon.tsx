@@ -39,6 +39,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Info from 'lucide-react-native/icons/info';
 import ListVideo from 'lucide-react-native/icons/list-video';
+import Merge from 'lucide-react-native/icons/merge';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -48,6 +49,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import Square from 'lucide-react-native/icons/square';
 import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -113,6 +115,7 @@ const icons = {
   bookmarkPlus: BookmarkPlus,
   info: Info,
   listVideo: ListVideo,
+  merge: Merge,
   minus: Minus,
   pause: Pause,
   play: Play,
@@ -122,6 +125,7 @@ const icons = {
   search: Search,
   settings: Settings,
   share: Share,
+  stop: Square,
   table: Table,
   tag: Tag,
   trash: Trash,

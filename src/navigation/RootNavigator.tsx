@@ -4,6 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import SnackbarProvider from '../components/SnackbarProvider';
 import HomeScreen from '../screens/HomeScreen';
+import MarkingScreen from '../screens/MarkingScreen';
+import SessionDetailScreen from '../screens/SessionDetailScreen';
+import SessionsScreen from '../screens/SessionsScreen';
 import LicensesScreen from '../screens/LicensesScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TagsScreen from '../screens/TagsScreen';
@@ -28,6 +31,19 @@ export default function RootNavigator(): ReactElement {
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Sessions" component={SessionsScreen} />
+            <Stack.Screen
+              name="Marking"
+              component={MarkingScreen}
+              options={{
+                animation: 'slide_from_bottom',
+                gestureEnabled: false,
+              }}
+            />
+            <Stack.Screen
+              name="SessionDetail"
+              component={SessionDetailScreen}
+            />
             <Stack.Screen name="Tags" component={TagsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -1,1 +1,56 @@
-export const sessionDetail = {} as const;
+export const sessionDetail = {
+  rename: 'Rename session',
+  name: 'Name',
+  export: 'Export marks',
+  delete: 'Delete session',
+  summary: '{{timing}} · {{marks}}',
+  addMark: 'Add mark',
+  makeReel: 'Make a reel',
+  filter: {
+    label: 'Filter by tag',
+    all: 'All',
+    option: '{{name}} {{count}}',
+  },
+  markLabel: '{{offset}}, {{tag}}',
+  markLabelWithNote: '{{offset}}, {{tag}}, {{note}}',
+  empty: {
+    title: 'No marks yet',
+    ended: 'Add a mark at any time in this session.',
+    recording: 'Marks appear here as you tap.',
+  },
+  missing: {
+    title: 'This session no longer exists',
+    message: 'It was deleted, or merged into another session.',
+    action: 'Go back',
+  },
+  end: {
+    action: 'End session',
+    title: 'End this session?',
+    message:
+      'It ends at its last mark. Do this if your watch has stopped or is out of reach. Marks that arrive later are still added.',
+    confirm: 'End now',
+  },
+  reels: {
+    title: 'Reels',
+    done_one: 'Highlight reel',
+    done_other: '{{count}} reels by tag',
+    doneDetail: '{{duration}} · {{date}}',
+    step: 'Step {{step}} of 5',
+  },
+  mark: {
+    newTitle: 'New mark',
+    editTitle: 'Edit mark',
+    hours: 'Hours',
+    minutes: 'Minutes',
+    seconds: 'Seconds',
+    earlier: '1 second earlier',
+    later: '1 second later',
+    invalidTime: 'Enter a time from 00:00.0 to {{end}}.',
+    tag: 'Tag',
+    note: 'Note',
+    notePlaceholder: 'What happened?',
+    delete: 'Delete mark',
+    deleted: 'Mark at {{offset}} deleted',
+    limitReached: 'This session is full. Delete a mark to add another.',
+  },
+} as const;

@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import { HOLD_TO_END_DURATION_MS } from '../../sessions/model';
+import { createStylesHook, radius, spacing } from '../../theme';
+
+const RESET_DURATION_MS = 200;
+
+interface HoldToEndButtonProps {
+  /** Without it, the button is disabled. */
+  onEnd?: () => void;
+}
+
+export default function HoldToEndButton({
+  onEnd,
+}: HoldToEndButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isHolding, setIsHolding] = useState(false);
+  const progress = useSharedValue(0);
+  const handleHoldComplete = useEffectEvent(() => onEnd?.());
+
+  // Pressable's own long press gives up when the finger moves 10 dp, while the fill would go on.
+  useEffect(() => {
+    if (!isHolding) {
+      return;
+    }
+    const timeout = setTimeout(
+      () => handleHoldComplete(),
+      HOLD_TO_END_DURATION_MS,
+    );
+    progress.set(0);
+    progress.set(
+      withTiming(1, {
+        duration: HOLD_TO_END_DURATION_MS,
+        easing: Easing.linear,
+        // The fill shows the time that is left, so it also runs with reduced motion.
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+    return () => {
+      clearTimeout(timeout);
+      progress.set(withTiming(0, { duration: RESET_DURATION_MS }));
+    };
+  }, [isHolding, progress]);
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: progress.get() }],
+  }));
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('marking.holdToEnd')}
+      accessibilityActions={[{ name: 'end', label: t('marking.end') }]}
+      onAccessibilityAction={onEnd}
+      disabled={onEnd === undefined}
+      onPressIn={() => setIsHolding(true)}
+      onPressOut={() => setIsHolding(false)}
+      style={[styles.button, onEnd === undefined && styles.disabled]}
+    >
+      <Animated.View testID="hold-progress" style={[styles.fill, fillStyle]} />
+      <Icon name="stop" size={18} />
+      <AppText variant="heading" selectable={false}>
+        {t(isHolding ? 'marking.keepHolding' : 'marking.holdToEnd')}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    button: {
+      minHeight: 56,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      overflow: 'hidden',
+      borderRadius: radius.pill,
+      backgroundColor: colors.surfaceVariant,
+    },
+    disabled: { opacity: 0.4 },
+    fill: {
+      position: 'absolute',
+      inset: 0,
+      transformOrigin: 'left',
+      opacity: 0.35,
+      backgroundColor: colors.error,
+    },
+  }),
+);

@@ -1,0 +1,141 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ChoiceChip from '../../components/ChoiceChip';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import IconButton from '../../components/IconButton';
+import SheetTextField from '../../components/SheetTextField';
+import { useAddMark, useUpdateMark } from '../../hooks/useMarks';
+import { useSessionTiming } from '../../hooks/useSessionTiming';
+import { useTagAppearance } from '../../hooks/useTagAppearance';
+import { MAX_NOTE_LENGTH, type Mark } from '../../sessions/model';
+import type { SessionSummary } from '../../sessions/store';
+import type { Tag } from '../../tags/model';
+import { spacing } from '../../theme';
+import OffsetField from './OffsetField';
+import { useDeleteMarkWithUndo } from './useDeleteMarkWithUndo';
+
+interface MarkSheetProps {
+  entry: SessionSummary;
+  tags: Tag[];
+  /** Null adds a mark. */
+  mark: Mark | null;
+  /** The tag that a new mark starts with. */
+  defaultTagId: string | null;
+  onClose: () => void;
+}
+
+/** Adds or edits a mark. It is open for as long as it is mounted. */
+export default function MarkSheet({
+  entry,
+  tags,
+  mark,
+  defaultTagId,
+  onClose,
+}: MarkSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const getAppearance = useTagAppearance();
+  const { durationMs } = useSessionTiming(entry);
+  const addMark = useAddMark();
+  const updateMark = useUpdateMark();
+  const deleteMark = useDeleteMarkWithUndo();
+  const [initial] = useState(
+    mark ?? {
+      offsetMs: entry.session.state === 'recording' ? durationMs : 0,
+      tagId: defaultTagId,
+      note: '',
+    },
+  );
+  const [offsetMs, setOffsetMs] = useState<number | null>(initial.offsetMs);
+  const [tagId, setTagId] = useState(initial.tagId);
+  const [note, setNote] = useState(initial.note);
+  const save = mark ? updateMark : addMark;
+
+  function handleSave(): void {
+    if (offsetMs === null) {
+      return;
+    }
+    const sessionId = entry.session.id;
+    const changes = { offsetMs, tagId, note };
+    if (mark) {
+      updateMark.mutate(
+        { sessionId, markId: mark.id, changes },
+        { onSuccess: onClose },
+      );
+    } else {
+      addMark.mutate({ sessionId, ...changes }, { onSuccess: onClose });
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={t(`sessionDetail.mark.${mark ? 'editTitle' : 'newTitle'}`)}
+      titleAction={
+        mark && (
+          <IconButton
+            icon="trash"
+            label={t('sessionDetail.mark.delete')}
+            color="error"
+            onPress={() => {
+              onClose();
+              deleteMark(mark);
+            }}
+          />
+        )
+      }
+      confirmLabel={t('common.save')}
+      onConfirm={handleSave}
+      isBusy={save.isPending}
+      hasWriteFailed={save.isError}
+      isDismissible={
+        offsetMs === initial.offsetMs &&
+        tagId === initial.tagId &&
+        note === initial.note
+      }
+    >
+      <OffsetField
+        offsetMs={offsetMs}
+        durationMs={durationMs}
+        onChange={setOffsetMs}
+      />
+      <View
+        role="radiogroup"
+        aria-label={t('sessionDetail.mark.tag')}
+        style={styles.tags}
+      >
+        {[...tags, null].map(tag => {
+          const { name, colorHex } = getAppearance(tag);
+          const optionId = tag?.id ?? null;
+          return (
+            <ChoiceChip
+              key={optionId}
+              label={name}
+              colorHex={colorHex}
+              isSelected={optionId === tagId}
+              onPress={() => setTagId(optionId)}
+            />
+          );
+        })}
+      </View>
+      <SheetTextField
+        label={t('sessionDetail.mark.note')}
+        placeholder={t('sessionDetail.mark.notePlaceholder')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginVertical: -spacing.xs,
+  },
+});
