@@ -17,8 +17,9 @@ export const exportSheet = {
     fcpxml: { name: 'FCPXML', description: 'Your video’s clips on a timeline' },
   },
   unavailable: {
-    noAlignedVideo: 'Needs an aligned video. Make a reel to add one.',
-    noCoveredMarks: 'No marks were filmed in this video.',
+    noAlignedVideo:
+      'Needs an aligned video. Choose Make a reel to add and align one.',
+    noCoveredMarks: 'None of the marks are on video.',
     tooFewChapters:
       'Needs 3 chapters of 10 seconds or more. Add marks further apart.',
     chaptersTooLong:
@@ -26,10 +27,11 @@ export const exportSheet = {
   },
   origin: {
     label: 'Where times count from',
+    video: 'Video {{number}}',
     sessionStart: 'Session start',
     sessionStatement: 'Times count from the start of the session.',
     videoStatement: 'Times count from the start of {{fileName}}.',
-    everyVideo: 'Clips and markers from all {{videoCount}} videos',
+    everyVideo: 'Clips and markers from every video',
   },
   omitted: {
     title_one: '{{count}} mark is left out',

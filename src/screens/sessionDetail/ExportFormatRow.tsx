@@ -35,12 +35,11 @@ export default function ExportFormatRow({
   const isAvailable = unavailableReason === null;
   // The origin picker describes the other formats' videos and omitted marks.
   const usesEveryVideo = EXPORT_FORMATS[formatId].timeBase === 'eachVideo';
-  const videoCount = source.videos.length;
 
   const name = t(`exportSheet.formats.${formatId}.name`);
   const purpose =
-    usesEveryVideo && videoCount > 1
-      ? t('exportSheet.origin.everyVideo', { videoCount })
+    usesEveryVideo && source.videos.length > 1
+      ? t('exportSheet.origin.everyVideo')
       : t(`exportSheet.formats.${formatId}.description`);
   const description = isAvailable
     ? purpose
@@ -93,7 +92,14 @@ export default function ExportFormatRow({
       {content}
     </Touchable>
   ) : (
-    <View accessible role="button" aria-disabled style={styles.row}>
+    <View
+      accessible
+      role="button"
+      aria-label={name}
+      accessibilityHint={description}
+      aria-disabled
+      style={styles.row}
+    >
       {content}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -87,10 +87,10 @@ export default function ExportOptions({
         </AppText>
         <ExportOriginPicker source={source} onSelect={setOriginVideoId} />
         {EDITOR_FORMAT_IDS.map(formatId => (
-          <View key={formatId}>
+          <Fragment key={formatId}>
             <ExportFormatRow source={source} {...getButtonProps(formatId)} />
             {renderError([formatId])}
-          </View>
+          </Fragment>
         ))}
       </View>
     </>

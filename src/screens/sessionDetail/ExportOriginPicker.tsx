@@ -44,10 +44,10 @@ export default function ExportOriginPicker({
           aria-label={t('exportSheet.origin.label')}
           style={styles.options}
         >
-          {videos.map(video => (
+          {videos.map((video, index) => (
             <ChoiceChip
               key={video.id}
-              label={video.fileName}
+              label={t('exportSheet.origin.video', { number: index + 1 })}
               icon="video"
               isSelected={video.id === originVideo?.id}
               onPress={() => onSelect(video.id)}
