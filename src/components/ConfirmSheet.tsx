@@ -13,6 +13,8 @@ interface ConfirmSheetProps {
   titleAction?: ReactNode;
   message?: string;
   confirmLabel: string;
+  /** For a question to which "Cancel" would be an ambiguous answer. */
+  cancelLabel?: string;
   onConfirm: () => void;
   isDestructive?: boolean;
   isBusy?: boolean;
@@ -26,6 +28,7 @@ interface ConfirmSheetProps {
 export default function ConfirmSheet({
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   isDestructive = false,
   isBusy = false,
@@ -45,7 +48,7 @@ export default function ConfirmSheet({
       )}
       <ButtonRow>
         <Button
-          label={t('common.cancel')}
+          label={cancelLabel ?? t('common.cancel')}
           variant="neutral"
           onPress={sheetProps.onClose}
         />

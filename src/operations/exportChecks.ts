@@ -4,19 +4,20 @@ import { EncodeError } from '../reels/VideoEncoder';
 import type { Services } from '../services/Services';
 import type { VideoRef } from '../videos/model';
 import { VideoLibraryError } from '../videos/VideoLibrary';
+import { isAssetMissing } from './videoOperations';
 
 /** Encoders overshoot their bit rate on busy footage. */
 const SIZE_SAFETY_FACTOR = 1.2;
 
 export async function checkSourceVideos(
-  { videoLibrary }: Pick<Services, 'videoLibrary'>,
+  services: Pick<Services, 'videoLibrary'>,
   videos: VideoRef[],
 ): Promise<ExportFailure | null> {
   const fileNames: string[] = [];
   for (const { assetUri, fileName } of videos) {
-    await videoLibrary
-      .getFileSize(assetUri)
-      .catch(() => fileNames.push(fileName));
+    if (await isAssetMissing(services, assetUri)) {
+      fileNames.push(fileName);
+    }
   }
   return fileNames.length > 0 ? { code: 'sourceMissing', fileNames } : null;
 }

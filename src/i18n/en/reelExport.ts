@@ -35,6 +35,7 @@ export const reelExport = {
     title: 'Stop exporting?',
     message: 'Your draft and any videos already saved are kept.',
     confirm: 'Stop export',
+    cancel: 'Keep going',
   },
   failure: {
     encodingFailed: {

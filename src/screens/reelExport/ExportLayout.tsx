@@ -5,7 +5,7 @@ import type { ReelSource } from '../../reels/clipWindows';
 import { computeOutputFormat } from '../../reels/outputFormat';
 import { createStylesHook, radius, spacing } from '../../theme';
 
-const WIDE_ASPECT_RATIO = 16 / 9;
+export const WIDE_ASPECT_RATIO = 16 / 9;
 /** Gives an upright reel more height, and still leaves the text below it in view. */
 const TALL_ASPECT_RATIO = 1.4;
 

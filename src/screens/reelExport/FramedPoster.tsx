@@ -6,6 +6,7 @@ import VideoThumbnail from '../../components/VideoThumbnail';
 import type { ExportFile } from '../../reels/exportFiles';
 import type { PlanClip } from '../../reels/RenderPlan';
 import { createStylesHook, radius, spacing } from '../../theme';
+import { WIDE_ASPECT_RATIO } from './ExportLayout';
 
 /** Positions the whole source frame so that its `sourceCrop` covers `contentRect`. */
 function getSourceStyle({ sourceCrop, contentRect }: PlanClip): ViewStyle {
@@ -29,10 +30,19 @@ export default function FramedPoster({
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height, frameRate, isMuted } = plan;
+  const aspectRatio = width / height;
   const [firstClip] = plan.clips;
   return (
     <>
-      <View style={[styles.frame, { aspectRatio: width / height }]}>
+      <View
+        style={[
+          styles.frame,
+          { aspectRatio },
+          aspectRatio > WIDE_ASPECT_RATIO
+            ? styles.fullWidth
+            : styles.fullHeight,
+        ]}
+      >
         {firstClip && (
           <VideoThumbnail {...poster} style={getSourceStyle(firstClip)} />
         )}
@@ -52,7 +62,9 @@ export default function FramedPoster({
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    frame: { height: '100%', overflow: 'hidden' },
+    frame: { overflow: 'hidden' },
+    fullWidth: { width: '100%' },
+    fullHeight: { height: '100%' },
     badge: {
       position: 'absolute',
       left: spacing.sm,

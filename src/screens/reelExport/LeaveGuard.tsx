@@ -22,6 +22,7 @@ export default function LeaveGuard(): ReactElement {
       title={t('reelExport.leave.title')}
       message={t('reelExport.leave.message')}
       confirmLabel={t('reelExport.leave.confirm')}
+      cancelLabel={t('reelExport.leave.cancel')}
       isDestructive
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
     />
