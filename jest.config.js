@@ -15,6 +15,6 @@ module.exports = {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify/flash-list|lucide-react-native|uuid|fast-xml-builder))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify/flash-list|lucide-react-native|uuid|fast-xml-builder|srt-parser-2))',
   ],
 };

@@ -14,13 +14,14 @@ for platform in ios android; do
   # Release builds with Hermes skip minification, so this does too.
   npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
     --bundle-output "$bundle.js" --sourcemap-output "$bundle.js.map" \
-    --sourcemap-sources-root "$PWD" --assets-dest "$bundle-assets"
+    --assets-dest "$bundle-assets"
 
-  if grep -oE '"(dev|test|e2e|__tests__)/[^"]+\.tsx?"' "$bundle.js.map"; then
+  if grep -oE "\"$PWD/(dev|test|e2e|__tests__)/[^\"]+" "$bundle.js.map"; then
     echo "The $platform bundle contains the development files listed above." >&2
     exit 1
   fi
 
-  "$hermesc" -O -w -emit-binary -out "$bundle.hbc" "$bundle.js"
+  # The flags of a release build: debug information goes to the source map.
+  "$hermesc" -O -output-source-map -w -emit-binary -out "$bundle.hbc" "$bundle.js"
   echo "$platform: $(wc -c <"$bundle.hbc") bytes of bytecode"
 done

@@ -13,7 +13,7 @@ export function createQueryClient(database: Database): QueryClient {
         staleTime: Infinity,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
   database.onChange(changedKeyNames =>
