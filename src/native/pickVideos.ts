@@ -3,10 +3,16 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
-import { uuidGenerator } from '../utils/IdGenerator';
 import { VideoLibraryError, type PickedVideo } from '../videos/VideoLibrary';
 import { PICKED_VIDEO_DIRECTORY } from './directories';
-import { convertUriToPath } from './filePaths';
+import { convertUriToPath, deleteIfPresent } from './filePaths';
+
+/** ENOSPC, NSFileWriteOutOfSpaceError and PHPhotosErrorNotEnoughSpace, as NSError prints them. */
+const STORAGE_FULL_PATTERN =
+  /(NSPOSIXErrorDomain Code=28|NSCocoaErrorDomain Code=640|PHPhotosErrorDomain Code=3305)\b/;
+
+/** On iOS the patched picker returns `errorMessage` and no `uri` for a video that it cannot load. */
+type PatchedAsset = Asset & { errorMessage?: string };
 
 /**
  * On Android `assetUri` is the picker's content URI. On iOS it is a file name in
@@ -31,35 +37,60 @@ export async function pickVideos(): Promise<PickedVideo[]> {
       `launchImageLibrary returned errorCode ${errorCode}: ${errorMessage}`,
     );
   }
-  return Promise.all(assets.map(retainAsset));
+  if (Platform.OS !== 'ios') {
+    return assets.map(asset => createPickedVideo(asset, requireUri(asset)));
+  }
+  await retainTemporaryFiles(assets);
+  return assets.map(asset =>
+    createPickedVideo(asset, getStoredName(requireUri(asset))),
+  );
 }
 
-async function retainAsset({
-  uri,
-  fileName,
-  timestamp,
-}: Asset): Promise<PickedVideo> {
-  if (uri === undefined) {
-    throw new VideoLibraryError(
-      'libraryFailed',
-      `The picked asset ${fileName} has no uri`,
-    );
-  }
+function createPickedVideo(
+  { fileName, timestamp }: Asset,
+  assetUri: string,
+): PickedVideo {
   const captureDate = parseISO(timestamp ?? '');
   return {
-    assetUri:
-      Platform.OS === 'ios' ? await moveOutOfTemporaryDirectory(uri) : uri,
+    assetUri,
     fileName: fileName ?? '',
     pickerTimestamp: isValid(captureDate) ? captureDate.toISOString() : null,
   };
 }
 
-async function moveOutOfTemporaryDirectory(fileUri: string): Promise<string> {
-  const temporaryPath = convertUriToPath(fileUri);
-  // AVFoundation chooses the container format by the file extension.
-  const extension = temporaryPath.slice(temporaryPath.lastIndexOf('.'));
-  const storedName = uuidGenerator.createId() + extension;
-  await mkdir(PICKED_VIDEO_DIRECTORY);
-  await moveFile(temporaryPath, `${PICKED_VIDEO_DIRECTORY}/${storedName}`);
-  return storedName;
+function requireUri({ uri, errorMessage = '' }: PatchedAsset): string {
+  if (uri === undefined) {
+    throw new VideoLibraryError(
+      STORAGE_FULL_PATTERN.test(errorMessage) ? 'storageFull' : 'libraryFailed',
+      `launchImageLibrary returned an asset without a uri: ${errorMessage}`,
+    );
+  }
+  return uri;
+}
+
+/** Moves every file out of the temporary directory, which iOS purges. After a failure none remains in either directory. */
+async function retainTemporaryFiles(assets: Asset[]): Promise<void> {
+  try {
+    const temporaryUris = assets.map(requireUri);
+    await mkdir(PICKED_VIDEO_DIRECTORY);
+    for (const uri of temporaryUris) {
+      await moveFile(convertUriToPath(uri), getStoredPath(uri));
+    }
+  } catch (error) {
+    const paths = assets.flatMap(({ uri }) =>
+      uri === undefined ? [] : [convertUriToPath(uri), getStoredPath(uri)],
+    );
+    await Promise.allSettled(paths.map(deleteIfPresent));
+    throw error;
+  }
+}
+
+/** The patched picker names each file with a UUID and its extension, by which AVFoundation selects the format. */
+function getStoredName(temporaryUri: string): string {
+  const temporaryPath = convertUriToPath(temporaryUri);
+  return temporaryPath.slice(temporaryPath.lastIndexOf('/') + 1);
+}
+
+function getStoredPath(temporaryUri: string): string {
+  return `${PICKED_VIDEO_DIRECTORY}/${getStoredName(temporaryUri)}`;
 }
