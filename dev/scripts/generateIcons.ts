@@ -6,6 +6,8 @@ import { convertToVectorDrawable } from './convertToVectorDrawable';
 import { findChromium } from './findChromium';
 
 const BACKGROUND_COLOR = '#0C1118';
+/** watchOS draws its icons on black, where BACKGROUND_COLOR has no visible edge. */
+const WATCHOS_BACKGROUND_COLOR = '#222C3A';
 /** The logo's side as a fraction of the visible icon's side. */
 const LOGO_FRACTION = 0.72;
 const LAUNCH_LOGO_SIZE_PT = 96;
@@ -46,19 +48,26 @@ function createLogoHtml(svg: string, sideFraction: number): string {
 
 function createIconHtml(
   svg: string,
-  { insetPercent = 0, radiusPercent = 0 } = {},
+  {
+    insetPercent = 0,
+    radiusPercent = 0,
+    backgroundColor = BACKGROUND_COLOR,
+  } = {},
 ): string {
   const logoFraction = LOGO_FRACTION * (1 - (2 * insetPercent) / 100);
   return `<div style="position: fixed; inset: ${insetPercent}%;
-    border-radius: ${radiusPercent}%; background: ${BACKGROUND_COLOR}"></div>
+    border-radius: ${radiusPercent}%; background: ${backgroundColor}"></div>
     ${createLogoHtml(svg, logoFraction)}`;
 }
 
 function listAppleIcons(svg: string): RasterImage[] {
-  return [PHONE_CATALOG, WATCH_CATALOG].map(catalog => ({
+  return [
+    { catalog: PHONE_CATALOG, backgroundColor: BACKGROUND_COLOR },
+    { catalog: WATCH_CATALOG, backgroundColor: WATCHOS_BACKGROUND_COLOR },
+  ].map(({ catalog, backgroundColor }) => ({
     outputPath: `${catalog}/AppIcon.appiconset/icon.png`,
     sizePx: 1024,
-    html: createIconHtml(svg),
+    html: createIconHtml(svg, { backgroundColor }),
     isOpaque: true,
   }));
 }
