@@ -17,6 +17,7 @@ import {
 } from '../sessions/model';
 import { computeVideoOffsetMs } from '../videos/coverage';
 import type { VideoRef } from '../videos/model';
+import { useRetryableWrite } from './useRetryableWrite';
 import { useSettings } from './useSettings';
 import { useShowWriteError } from './useShowWriteError';
 
@@ -80,16 +81,14 @@ export function useVideoMarker(
     }
   }
 
-  function undoMark(mark: Mark): void {
-    deleteMark(services, { sessionId: mark.sessionId, markId: mark.id }).catch(
-      (error: unknown) => {
-        // A SessionError means that the mark is already gone.
-        if (!(error instanceof SessionError)) {
-          showWriteError(() => undoMark(mark));
-        }
-      },
-    );
-  }
+  const undoMark = useRetryableWrite(({ sessionId, id }: Mark) =>
+    deleteMark(services, { sessionId, markId: id }).catch((error: unknown) => {
+      // A SessionError means that the mark is already gone.
+      if (!(error instanceof SessionError)) {
+        throw error;
+      }
+    }),
+  );
 
   return { markPosition, undoMark };
 }

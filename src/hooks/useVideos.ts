@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import {
@@ -16,7 +17,7 @@ import type { VideoRef } from '../videos/model';
 import { queryKeys } from './queryKeys';
 import { useShowWriteError } from './useShowWriteError';
 
-/** Returns the ids of those `videos` whose file can no longer be read. Checked on every mount. */
+/** Returns the ids of those `videos` whose file can no longer be read. Checked whenever the screen gains focus. */
 export function useMissingVideoIds(videos: VideoRef[]): string[] {
   const services = useServices();
   const assetUris = videos.map(video => video.assetUri);
@@ -24,6 +25,7 @@ export function useMissingVideoIds(videos: VideoRef[]): string[] {
     queryKey: queryKeys.missingAssets(assetUris),
     queryFn: () =>
       Promise.all(assetUris.map(uri => isAssetMissing(services, uri))),
+    enabled: useIsFocused(),
     staleTime: 0,
     gcTime: 0,
   });

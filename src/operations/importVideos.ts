@@ -1,3 +1,4 @@
+import { setReelStep } from '../reels/edits';
 import { writeReel } from '../reels/store';
 import { formatTimestamp } from '../sessions/rules';
 import { getSessionRange } from '../videos/coverage';
@@ -63,7 +64,8 @@ async function addVideosToReel(
       videoRefIds.add(video.id);
     }
     const updatedReel = {
-      ...reel,
+      // A draft must not resume past the check of a new video.
+      ...setReelStep(reel, 2),
       videoRefIds: [...videoRefIds],
       updatedAt: formatTimestamp(clock.getTimeMs()),
     };

@@ -1,4 +1,5 @@
 import type { ReelSource } from '../reels/clipWindows';
+import { setReelStep } from '../reels/edits';
 import { listReels, readReel, updateReel } from '../reels/store';
 import type { Services } from '../services/Services';
 import type { Reader } from '../storage/Transaction';
@@ -55,7 +56,7 @@ export async function removeVideo(
 ): Promise<void> {
   const assetUris = await services.database.write(async transaction => {
     await updateReel(transaction, reelId, reel => ({
-      ...reel,
+      ...setReelStep(reel, 2),
       videoRefIds: reel.videoRefIds.filter(id => id !== videoId),
     }));
     const video = await readVideo(transaction, videoId);

@@ -1,9 +1,8 @@
 import { clamp } from '../../utils/clamp';
 import type { Clock } from '../../utils/Clock';
 import { Emitter } from '../../utils/Emitter';
+import { SeekQueue } from '../../utils/SeekQueue';
 
-/** iOS emits no onSeek when the target is the current position. */
-export const SEEK_TIMEOUT_MS = 600;
 /** Limits the extrapolation when the player stalls between two progress events. */
 const MAX_EXTRAPOLATION_MS = 300;
 
@@ -13,14 +12,13 @@ export interface PlaybackState {
   rate: number;
 }
 
-/** The playhead of one video. It sends its player one seek at a time, always to the latest position. */
+/** The playhead of one video, kept outside React so that only its own views follow it. */
 export class PlaybackController {
   private state: PlaybackState = { positionMs: 0, isPlaying: false, rate: 1 };
   private positionUpdateTimeMs = 0;
   private stop: { atMs: number; returnToMs: number } | null = null;
-  private seekPlayer: ((positionMs: number) => void) | null = null;
-  private seekTimeout: ReturnType<typeof setTimeout> | null = null;
-  private hasQueuedSeek = false;
+  /** Null until the player has loaded. */
+  private seekQueue: SeekQueue | null = null;
   private readonly changeEmitter = new Emitter<void>();
 
   readonly subscribe = this.changeEmitter.subscribe;
@@ -36,7 +34,7 @@ export class PlaybackController {
   /** Returns the position of the frame on screen, which runs ahead of the last progress event. */
   getCurrentPositionMs(): number {
     const { positionMs, isPlaying, rate } = this.state;
-    if (!isPlaying || this.seekTimeout !== null) {
+    if (!isPlaying || this.seekQueue?.isSeeking) {
       return positionMs;
     }
     const elapsedMs = Math.min(
@@ -44,15 +42,6 @@ export class PlaybackController {
       MAX_EXTRAPOLATION_MS,
     );
     return Math.min(Math.round(positionMs + elapsedMs * rate), this.durationMs);
-  }
-
-  seekTo(positionMs: number): void {
-    this.stop = null;
-    this.updateState({
-      positionMs: clamp(Math.round(positionMs), 0, this.durationMs),
-    });
-    this.hasQueuedSeek = true;
-    this.sendQueuedSeek();
   }
 
   showFrame(positionMs: number): void {
@@ -86,28 +75,23 @@ export class PlaybackController {
 
   /** Call it once the player has loaded. */
   attachPlayer(seekPlayer: (positionMs: number) => void): void {
-    this.seekPlayer = seekPlayer;
-    this.hasQueuedSeek = true;
-    this.sendQueuedSeek();
+    this.seekQueue?.cancelSeeks();
+    this.seekQueue = new SeekQueue(seekPlayer, () => {
+      this.positionUpdateTimeMs = this.clock.getMonotonicTimeMs();
+    });
+    this.seekQueue.requestSeek(this.state.positionMs);
   }
 
   detachPlayer(): void {
-    this.seekPlayer = null;
-    this.handleSeek();
+    this.seekQueue?.cancelSeeks();
+    this.seekQueue = null;
     this.updateState({ isPlaying: false });
   }
 
-  readonly handleSeek = (): void => {
-    if (this.seekTimeout !== null) {
-      clearTimeout(this.seekTimeout);
-      this.seekTimeout = null;
-      this.positionUpdateTimeMs = this.clock.getMonotonicTimeMs();
-      this.sendQueuedSeek();
-    }
-  };
+  readonly handleSeek = (): void => this.seekQueue?.completeSeek();
 
   handleProgress(positionMs: number): void {
-    if (!this.state.isPlaying || this.seekTimeout !== null) {
+    if (!this.state.isPlaying || this.seekQueue?.isSeeking) {
       return;
     }
     if (this.stop !== null && positionMs >= this.stop.atMs) {
@@ -124,13 +108,12 @@ export class PlaybackController {
     }
   };
 
-  private sendQueuedSeek(): void {
-    if (this.hasQueuedSeek && this.seekPlayer && this.seekTimeout === null) {
-      this.hasQueuedSeek = false;
-      // The timeout starts afterwards, so an onSeek from inside this call does not end the seek.
-      this.seekPlayer(this.state.positionMs);
-      this.seekTimeout = setTimeout(this.handleSeek, SEEK_TIMEOUT_MS);
-    }
+  private seekTo(positionMs: number): void {
+    this.stop = null;
+    this.updateState({
+      positionMs: clamp(Math.round(positionMs), 0, this.durationMs),
+    });
+    this.seekQueue?.requestSeek(this.state.positionMs);
   }
 
   private updateState(changes: Partial<PlaybackState>): void {

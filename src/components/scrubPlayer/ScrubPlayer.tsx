@@ -20,15 +20,16 @@ import PlaybackPill from '../PlaybackPill';
 import type { PlaybackController } from './PlaybackController';
 import { usePlaybackState } from './usePlayback';
 
+const ASPECT_RATIO = 16 / 9;
 const PROGRESS_INTERVAL_MS = 50;
 /** Leaves room for the controls on a small phone. */
 const MAX_FRAME_HEIGHT_RATIO = 0.25;
 
 export function useScrubPlayerHeight(): number {
   const { width, height } = useSafeAreaFrame();
-  return Math.round(
+  return Math.floor(
     Math.min(
-      ((width - 2 * spacing.md) * 9) / 16,
+      (width - 2 * spacing.md) / ASPECT_RATIO,
       height * MAX_FRAME_HEIGHT_RATIO,
     ),
   );
@@ -142,6 +143,8 @@ function PlayheadPill({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     frame: {
+      aspectRatio: ASPECT_RATIO,
+      alignSelf: 'center',
       overflow: 'hidden',
       borderRadius: radius.video,
       backgroundColor: colors.video,

@@ -38,7 +38,8 @@ export default function ScrubSlider({
   const positionMs = usePlaybackState(controller, 'positionMs');
   const [width, setWidth] = useState(0);
   const gesture = usePanGesture({
-    runOnJS: true,
+    // The controller lives on the JavaScript thread, where seeks are sent.
+    disableReanimated: true,
     minDistance: 0,
     onBegin: ({ x }) => {
       onScrubStart?.();

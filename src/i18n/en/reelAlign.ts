@@ -31,12 +31,12 @@ export const reelAlign = {
       'Aligned from {{source}}, which can be off. {{coverage}}.',
     editedMessage:
       'Aligned from {{source}}, but the video looks trimmed, paused or changed in speed. {{coverage}}.',
-    noStartTime: 'This video doesn’t say when it was filmed',
+    noStartTime: 'This video has no start time',
     noStartTimeMessage:
       'Choose a mark you remember, then drag the filmstrip to that moment.',
     anotherTime: 'This video was filmed at another time',
     anotherTimeMessage:
-      'Its start is {{time}}. If that is wrong, drag the filmstrip to a mark you remember.',
+      'Its clock says {{time}}. If that is wrong, drag the filmstrip to a mark.',
     uncovered: 'No mark falls in this video',
     uncoveredMessage:
       'Aligned from {{source}}. Drag the filmstrip to a mark you remember, or add a mark.',
@@ -45,9 +45,8 @@ export const reelAlign = {
   },
   previousMark: 'Previous mark',
   nextMark: 'Next mark',
-  markNumber: '{{number}} of {{count}}',
-  clipRange: 'Clip {{start}}–{{end}}',
-  notCovered: 'At {{time}}, not in this video',
+  clipRange: '{{number}} of {{count}} · {{start}}–{{end}}',
+  notCovered: '{{number}} of {{count}} · Not in this video',
   nudgeEarlier: 'Move marks {{seconds}} s earlier',
   nudgeLater: 'Move marks {{seconds}} s later',
   offset: 'Correction {{offset}}',

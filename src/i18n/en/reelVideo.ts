@@ -7,7 +7,7 @@ export const reelVideo = {
     fromVideo: 'Start from a video',
     fromVideoMessage: 'No marks? Add them while you watch.',
     listLabel: 'Your sessions',
-    noMarks: 'No marks. You can add them while you watch a video.',
+    noMarks: 'Add marks while you watch a video.',
   },
   emptyTitle: 'Add the videos of {{name}}',
   emptyMessage:

@@ -6,17 +6,20 @@ import { usePositionedMarks } from '../../components/scrubPlayer/usePositionedMa
 import VideoScrubber from '../../components/scrubPlayer/VideoScrubber';
 import VideoSelector from '../../components/VideoSelector';
 import WizardFrame from '../../components/WizardFrame';
+import { useReelEditor } from '../../hooks/useReelEditor';
 import { useVideoEditor } from '../../hooks/useVideos';
 import type { ReelSource } from '../../reels/clipWindows';
+import { setReelStep } from '../../reels/edits';
 import { spacing } from '../../theme';
 import { listCameraVideos, type Correction } from '../../videos/corrections';
-import type { VideoRef } from '../../videos/model';
+import type { StartTimeSource, VideoRef } from '../../videos/model';
 import AddMarkAction from './AddMarkAction';
 import AlignFooter from './AlignFooter';
 import AlignmentNotice from './AlignmentNotice';
 import CameraToggle from './CameraToggle';
 import CandidatePicker from './CandidatePicker';
 import MarkControls from './MarkControls';
+import MarkLabel from './MarkLabel';
 import { useSelectedMark } from './useSelectedMark';
 
 interface AlignStepProps {
@@ -36,6 +39,7 @@ export default function AlignStep({
   onSelectVideo,
 }: AlignStepProps): ReactElement {
   const { correctAlignment } = useVideoEditor(source);
+  const { editReel } = useReelEditor(source.reel.id);
   const controller = usePlaybackController(video);
   const positionedMarks = usePositionedMarks(source, video);
   const [selection, selectMark] = useSelectedMark(source, video, controller);
@@ -49,12 +53,15 @@ export default function AlignStep({
   function correct(correction: Correction, onStored?: () => void): void {
     // The default video and mark depend on the alignment, and must not change under the user.
     onSelectVideo(video.id);
-    selectMark(
-      correction.type === 'chooseCandidate'
-        ? null
-        : (selection?.mark.id ?? null),
-    );
+    selectMark(selection?.mark.id ?? null);
     correctAlignment({ videoId: video.id, correction, isForCamera }, onStored);
+  }
+
+  function chooseCandidate(startTimeSource: StartTimeSource): void {
+    correct({ type: 'chooseCandidate', source: startTimeSource });
+    selectMark(null);
+    // The new time is unchecked, so the draft must resume at this step.
+    editReel(reel => setReelStep(reel, 3));
   }
 
   function playFromPlayhead(): void {
@@ -100,7 +107,9 @@ export default function AlignStep({
         clipRange={clipWindow}
         onPlay={playFromPlayhead}
         onScrubStart={revealControls}
-      />
+      >
+        {selection && <MarkLabel mark={selection.mark} tags={source.tags} />}
+      </VideoScrubber>
       <ScrollView
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
@@ -151,9 +160,7 @@ export default function AlignStep({
         <CandidatePicker
           source={source}
           video={video}
-          onChoose={timeSource =>
-            correct({ type: 'chooseCandidate', source: timeSource })
-          }
+          onChoose={chooseCandidate}
         />
       </ScrollView>
     </WizardFrame>

@@ -31,6 +31,7 @@ export default function MarkControls({
   onAlignToFrame,
 }: MarkControlsProps): ReactElement {
   const { t } = useTranslation();
+  const markNumber = { number: markIndex + 1, count: marks.length };
   const getStepProps = (neighborIndex: number) => {
     const neighbor = marks[neighborIndex];
     return {
@@ -49,12 +50,11 @@ export default function MarkControls({
         <View aria-live="polite" style={styles.mark}>
           <View style={styles.heading}>
             <TagChip tag={tags.find(({ id }) => id === mark.tagId)} />
-            <AppText variant="label" isTabular style={styles.number}>
-              {t('reelAlign.markNumber', {
-                number: markIndex + 1,
-                count: marks.length,
-              })}
-            </AppText>
+            {mark.note !== '' && (
+              <AppText variant="caption" numberOfLines={1} style={styles.note}>
+                {mark.note}
+              </AppText>
+            )}
           </View>
           <AppText
             variant="caption"
@@ -64,22 +64,12 @@ export default function MarkControls({
           >
             {clipWindow
               ? t('reelAlign.clipRange', {
+                  ...markNumber,
                   start: formatPreciseOffset(clipWindow.inMs),
                   end: formatPreciseOffset(clipWindow.outMs),
                 })
-              : t('reelAlign.notCovered', {
-                  time: formatPreciseOffset(mark.offsetMs),
-                })}
+              : t('reelAlign.notCovered', markNumber)}
           </AppText>
-          {mark.note !== '' && (
-            <AppText
-              variant="caption"
-              color="onSurfaceVariant"
-              numberOfLines={1}
-            >
-              {mark.note}
-            </AppText>
-          )}
         </View>
         <IconButton
           icon="chevronRight"
@@ -100,7 +90,7 @@ export default function MarkControls({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: 10, paddingTop: spacing.sm },
+  card: { gap: 6, padding: spacing.sm, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   mark: { flex: 1, alignItems: 'center', gap: 2 },
   heading: {
@@ -109,5 +99,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  number: { flexShrink: 0 },
+  // Gives way before the tag's name does.
+  note: { flexShrink: 20 },
 });

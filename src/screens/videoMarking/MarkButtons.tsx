@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import ColorDot from '../../components/ColorDot';
 import type { PlaybackController } from '../../components/scrubPlayer/PlaybackController';
+import type { PositionedMark } from '../../components/scrubPlayer/usePositionedMarks';
 import Touchable from '../../components/Touchable';
 import { useTagAppearance } from '../../hooks/useTagAppearance';
-import type { Mark } from '../../sessions/model';
 import type { Tag } from '../../tags/model';
 import {
   createStylesHook,
@@ -20,7 +20,8 @@ import { formatPreciseOffset } from '../../utils/formatOffset';
 interface MarkButtonsProps {
   tags: Tag[];
   controller: PlaybackController;
-  lastMark: Mark | undefined;
+  /** The latest mark that was added, if this video holds it. */
+  lastMark: PositionedMark | undefined;
   onMark: (positionMs: number, tagId: string | null) => void;
 }
 

@@ -59,7 +59,6 @@ export default function VideoMarker({
     <Screen
       header={
         <ScreenHeader title={t('videoMarking.title')}>
-          {' '}
           <Button
             label={t('common.undo')}
             aria-label={t('videoMarking.undoLabel')}
@@ -94,7 +93,7 @@ export default function VideoMarker({
         />
         <MarkButtons
           tags={tags}
-          lastMark={lastMark}
+          lastMark={positionedMarks.find(({ id }) => id === lastMark?.id)}
           controller={controller}
           onMark={markPosition}
         />

@@ -1,0 +1,135 @@
+import {
+  createCameraFile,
+  dragScrubber,
+  openSessionStep,
+} from '../../e2e/support/cameraFiles';
+import type { Preview } from '../../e2e/support/preview';
+import { expect, test } from './capture';
+
+async function openVideoStep(preview: Preview): Promise<void> {
+  await openSessionStep(preview);
+  await preview.pressButton(/Sunday five-a-side/);
+}
+
+async function waitForFilmstrip({ phone }: Preview): Promise<void> {
+  const tiles = phone
+    .getByRole('slider', { name: 'Filmstrip' })
+    .locator('[aria-hidden]');
+  await tiles.first().waitFor();
+  await expect(
+    tiles.filter({ hasNot: phone.page().locator('img') }),
+  ).toHaveCount(0);
+}
+
+test('step 1 and marking from a video', async ({ preview, capture }) => {
+  await preview.pressButton(/New Highlight Reel/);
+  await capture('reelSession-empty');
+  await preview.pressButton('Back');
+  await openSessionStep(preview);
+  await capture('reelSession-list');
+  await preview.getButton(/Skate park/).hover();
+  await preview.page.mouse.wheel(0, 2000);
+  await capture('reelSession-no-marks');
+
+  await preview.pressButton('Start from a video');
+  await preview.pickSampleMatch();
+  await preview.getButton('Mark').waitFor();
+  await waitForFilmstrip(preview);
+  await capture('videoMarking-start');
+  await dragScrubber(preview, 'Position in the whole video', -100);
+  await preview.pressButton('Mark as Goal');
+  await dragScrubber(preview, 'Filmstrip', -90);
+  await preview.pressButton('Speed 1×');
+  await preview.pressButton('Mark as Save');
+  await waitForFilmstrip(preview);
+  await capture('videoMarking-marked');
+});
+
+test('step 2', async ({ preview, capture }) => {
+  await openVideoStep(preview);
+  await capture('reelVideo-empty');
+  await preview.setFault('Deny library access');
+  await preview.pressButton('Choose videos');
+  await capture('reelVideo-denied');
+  await preview.setFault('Deny library access', false);
+
+  await preview.pressButton('Choose videos');
+  // The preview's picker would cover the screen.
+  const pickerStyle = await preview.page.addStyleTag({
+    content: '.picker-scrim { visibility: hidden }',
+  });
+  await capture('reelVideo-importing');
+  await pickerStyle.evaluate((style: Element) => style.remove());
+  await preview.pickSampleMatch();
+  await preview.getButton('Continue').waitFor();
+  await capture('reelVideo-picked');
+
+  await preview.pressButton('Add videos');
+  await preview.pickFiles([
+    createCameraFile('Sideline camera, second half.mp4', 70),
+    createCameraFile('VID-WA0007.mp4', null),
+    { name: 'Team sheet.mp4', mimeType: 'video/mp4', buffer: Buffer.from('x') },
+  ]);
+  await preview.getVisibleText('is not a supported video').waitFor();
+  await capture('reelVideo-unreadable');
+});
+
+test('step 2 with a missing file', async ({ preview, capture }) => {
+  await openVideoStep(preview);
+  await preview.pressButton('Choose videos');
+  await preview.pickSampleMatch();
+  await preview.getButton('Continue').waitFor();
+  await preview.deletePickedVideos();
+  await preview.pressButton('Continue');
+  await capture('reelAlign-playback-error');
+  await preview.pressButton('Back');
+  await preview.getButton('Pick again').waitFor();
+  await capture('reelVideo-missing');
+});
+
+test('step 3', async ({ preview, capture }) => {
+  await openVideoStep(preview);
+  await preview.pressButton('Choose videos');
+  await preview.pickSampleMatch();
+  await preview.pressButton('Continue');
+  await waitForFilmstrip(preview);
+  await capture('reelAlign-proposed');
+  await preview.pressButton('Move marks 0.1 s later');
+  await dragScrubber(preview, 'Filmstrip', -120);
+  await waitForFilmstrip(preview);
+  await capture('reelAlign-scrubbing');
+  await preview.pressButton('Add mark');
+  await capture('reelAlign-add-mark');
+});
+
+for (const [state, files] of Object.entries({
+  'no-start-time': [createCameraFile('VID-WA0007.mp4', null)],
+  'another-time': [createCameraFile('C0042.MP4', -3 * 86_400)],
+  'needs-confirmation': [createCameraFile('C0042.MP4', 4)],
+})) {
+  test(`step 3, ${state}`, async ({ preview, capture }) => {
+    await openVideoStep(preview);
+    await preview.pressButton('Choose videos');
+    await preview.pickFiles(files);
+    await preview.pressButton('Continue');
+    await waitForFilmstrip(preview);
+    await capture(`reelAlign-${state}`);
+  });
+}
+
+test('step 3 with several videos', async ({ preview, capture }) => {
+  await openVideoStep(preview);
+  await preview.pressButton('Choose videos');
+  await preview.pickFiles([
+    createCameraFile('C0042.MP4', -70),
+    createCameraFile('C0043.MP4', 55),
+    createCameraFile('C0044.MP4', 180),
+  ]);
+  await preview.pressButton('Continue');
+  await waitForFilmstrip(preview);
+  await capture('reelAlign-several-videos');
+  await preview.getButton('Try another start time').scrollIntoViewIfNeeded();
+  await capture('reelAlign-camera-correction');
+  await preview.pressButton('Try another start time');
+  await capture('reelAlign-candidates');
+});

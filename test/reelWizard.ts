@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestServices, type TestServices } from './createTestServices';
+import type { FakeVideo } from './fakes/FakeVideoLibrary';
+import { createMarkFixture } from './fixtures/records';
+import { pressButton, renderApp } from './renderApp';
+import { seedSession } from './seedSession';
+
+/** Goes from Home to step 2 of the two-minute session fixture, with a mark at each offset. */
+export async function openVideoStep(
+  markOffsetsMs = [20_000, 50_000],
+): Promise<TestServices> {
+  const services = createTestServices();
+  await seedSession(
+    services,
+    markOffsetsMs.map(offsetMs => createMarkFixture({ offsetMs })),
+  );
+  await renderApp(services);
+  await pressButton(/New Highlight Reel/);
+  await pressButton(/Sunday five-a-side/);
+  await screen.findByText(/Step 2 of 5/);
+  return services;
+}
+
+/** Goes on to step 3 with `videos`. The session has marks at 20 s and 50 s. */
+export async function openAlignStep(
+  ...videos: FakeVideo[]
+): Promise<TestServices> {
+  const services = await openVideoStep();
+  services.videoLibrary.queuePick(...videos);
+  await pressButton('Choose videos');
+  await pressButton('Continue');
+  await screen.findByText(/Step 3 of 5/);
+  return services;
+}
+
+/** Moves the playhead forward in steps of 0.5 s, as a screen reader does. */
+export async function scrubForward(durationMs: number): Promise<void> {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 500) {
+    await fireEvent(screen.getByLabelText('Filmstrip'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+  }
+}
