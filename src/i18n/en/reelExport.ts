@@ -8,8 +8,8 @@ export const reelExport = {
   summaryWithSize: '{{contents}} · {{duration}} · about {{size}}',
   format: '{{width}} × {{height}} · {{frameRate}} fps',
   mutedFormat: '{{width}} × {{height}} · {{frameRate}} fps · No sound',
-  megabytes: '{{value}} MB',
-  gigabytes: '{{value}} GB',
+  megabytes: '{{value}}\u00A0MB',
+  gigabytes: '{{value}}\u00A0GB',
   empty: {
     title: 'There is nothing to export yet',
     message: 'Include at least one clip, then come back.',

@@ -67,18 +67,19 @@ export default function ExportFailed({
       }
     >
       <Notice tone="error" {...describeFailure(t, failure)} />
-      {outputs.map(output => (
-        <FileRow
-          key={output.path}
-          source={source}
-          file={output}
-          status={
-            output.isSaved
-              ? 'finished'
-              : { text: t('reelExport.fileStatus.unsaved') }
-          }
-        />
-      ))}
+      {outputs.length > 1 &&
+        outputs.map(output => (
+          <FileRow
+            key={output.path}
+            source={source}
+            file={output}
+            status={
+              output.isSaved
+                ? 'finished'
+                : { text: t('reelExport.fileStatus.unsaved') }
+            }
+          />
+        ))}
     </ExportLayout>
   );
 }
