@@ -4,6 +4,7 @@ import {
   dragBy,
   getSlider,
   openClipsStep,
+  seekToFirstJoin,
   startDrag,
 } from '../../e2e/support/clipsStep';
 import { test } from './capture';
@@ -46,6 +47,20 @@ test('clips: editing', async ({ preview, page, capture }) => {
   }
   await closeSheet(preview);
   await capture('clips-nothing-included');
+});
+
+test('clips: the middle of a join', async ({ preview, capture }) => {
+  await openClipsStep(preview);
+  for (const transitionName of ['Slide up', 'Zoom in', 'Wipe', 'Blur']) {
+    await preview.pressButton(/^Transition after Goal at 00:20/);
+    await chooseOption(preview, transitionName);
+    await closeSheet(preview);
+    await preview.getButton('Play').waitFor();
+    await seekToFirstJoin(preview);
+    await capture(
+      `clips-join-${transitionName.toLowerCase().replace(' ', '-')}`,
+    );
+  }
 });
 
 test('clips: shape and length', async ({ preview, capture }) => {

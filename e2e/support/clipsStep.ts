@@ -56,3 +56,10 @@ export async function dragBy(
   await startDrag(target, distanceX);
   await target.page().mouse.up();
 }
+
+/** Moves the playhead to 7.75 s of the sample's 45.5 s reel, the middle of its first join. */
+export async function seekToFirstJoin(preview: Preview): Promise<void> {
+  const bar = getSlider(preview, 'Position in the reel');
+  const barWidth = await bar.evaluate(element => element.clientWidth);
+  await bar.click({ position: { x: (barWidth * 7.75) / 45.5, y: 24 } });
+}

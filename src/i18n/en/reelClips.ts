@@ -116,7 +116,7 @@ export const reelClips = {
     preSec: 'Before the mark',
     postSec: 'After the mark',
     message:
-      'For this reel only. Trimmed clips, and tags with their own times, keep them.',
+      'For this reel only. Your trims and a tag’s own times stay as they are.',
   },
   order: {
     title: 'Clip order',

@@ -35,7 +35,7 @@ export default function ClipBar({
   const seekToTouch = ({ x }: { x: number }) =>
     controller.seekToFrame(Math.round((x / width) * frameCount));
   const gesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 0,
     onBegin: seekToTouch,
     onUpdate: seekToTouch,

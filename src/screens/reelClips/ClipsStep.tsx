@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import WizardFrame from '../../components/WizardFrame';
 import { computeReelDurationMs } from '../../reels/clipQueries';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
+import { createStylesHook } from '../../theme';
 import { formatDuration } from '../../utils/formatOffset';
 import ClipList from './list/ClipList';
 import PreviewPanel from './PreviewPanel';
@@ -23,6 +25,7 @@ export default function ClipsStep({
   source: ReelSource;
 }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const editor = useClipEditor(source);
   const { reel, clips, includedClips, excessClipCount, preview } = editor;
@@ -44,7 +47,7 @@ export default function ClipsStep({
   };
 
   return (
-    <View ref={screenRef} collapsable={false} style={styles.screen}>
+    <View ref={screenRef} collapsable={false} style={styles.fill}>
       <WizardFrame
         step={4}
         headerActions={
@@ -90,19 +93,27 @@ export default function ClipsStep({
           screenRef={screenRef}
           onPlayerBottomChange={setPlayerBottom}
         />
-        <ClipList
-          editor={editor}
-          header={
-            clips.length > 0 ? (
-              <Toolbar editor={editor} onOpenSheet={openSheet} />
-            ) : null
-          }
-          onOpenJoin={clip => {
-            setJoinMarkId(clip.markId);
-            openSheet('transition');
-            cueJoin(preview.controller, clip);
-          }}
-        />
+        <View style={styles.fill}>
+          <ClipList
+            editor={editor}
+            header={
+              clips.length > 0 ? (
+                <Toolbar editor={editor} onOpenSheet={openSheet} />
+              ) : null
+            }
+            onOpenJoin={clip => {
+              setJoinMarkId(clip.markId);
+              openSheet('transition');
+              cueJoin(preview.controller, clip);
+            }}
+          />
+          {sheetName !== null && (
+            <Animated.View
+              entering={FadeIn.duration(150)}
+              style={styles.listScrim}
+            />
+          )}
+        </View>
         <EditorSheets
           editor={editor}
           sheetName={sheetName}
@@ -115,7 +126,16 @@ export default function ClipsStep({
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  total: { marginRight: 12 },
-});
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    total: { marginRight: 12 },
+    // The sheets have no scrim of their own, and the same color as the cards behind them.
+    listScrim: {
+      position: 'absolute',
+      inset: 0,
+      pointerEvents: 'none',
+      backgroundColor: `${colors.background}D9`,
+    },
+  }),
+);

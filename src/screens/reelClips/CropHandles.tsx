@@ -50,14 +50,14 @@ export default function CropHandles({
   const { t } = useTranslation();
   const styles = useStyles();
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 4,
     onUpdate: event =>
       onDrag({ x: event.translationX, y: event.translationY }, false),
     onDeactivate: event =>
       onDrag({ x: event.translationX, y: event.translationY }, true),
   });
-  const tap = useTapGesture({ runOnJS: true, onActivate: onTap });
+  const tap = useTapGesture({ disableReanimated: true, onActivate: onTap });
   const gesture = useCompetingGestures(pan, tap);
 
   return (

@@ -20,7 +20,7 @@ import { createStylesHook, radius, spacing } from '../../theme';
 import { formatDuration } from '../../utils/formatOffset';
 import ClipBar from './ClipBar';
 import CropControl from './CropControl';
-import { computeStageSize, fitSize } from './preview/sizes';
+import { computeOutputSize, MIN_PLAYER_HEIGHT } from './preview/sizes';
 import OutputView from './preview/OutputView';
 import { usePreviewValue, type Preview } from './preview/usePreview';
 import ProblemView, { type Problem } from './ProblemView';
@@ -51,7 +51,7 @@ export default function PreviewPanel({
   const stageRef = useRef<ComponentRef<typeof View>>(null);
   const playback = usePlaybackProblem(editor);
 
-  const stageSize = computeStageSize(plan, {
+  const outputSize = computeOutputSize(plan, {
     width: appFrame.width - insets.left - insets.right - 2 * spacing.md,
     height: appFrame.height - insets.top - insets.bottom,
   });
@@ -68,7 +68,10 @@ export default function PreviewPanel({
             (_x, y, _width, height) => onPlayerBottomChange(y + height),
           )
         }
-        style={[styles.stage, { minHeight: stageSize.height }]}
+        style={[
+          styles.stage,
+          { minHeight: Math.max(outputSize.height, MIN_PLAYER_HEIGHT) },
+        ]}
       >
         {shownProblem && <ProblemView {...shownProblem} />}
         {!shownProblem && plan && (
@@ -79,15 +82,11 @@ export default function PreviewPanel({
               onPress={() => preview.controller.togglePlayback()}
               style={StyleSheet.absoluteFill}
             />
-            <CropControl
-              editor={editor}
-              plan={plan}
-              outputSize={fitSize(plan, stageSize)}
-            >
+            <CropControl editor={editor} plan={plan} outputSize={outputSize}>
               {isFocused && (
                 <OutputView
                   preview={preview}
-                  size={fitSize(plan, stageSize)}
+                  size={outputSize}
                   isMuted={plan.isMuted}
                   onError={playback.reportError}
                 />

@@ -2,23 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChoiceChip from '../../../components/ChoiceChip';
-import type { IconName } from '../../../components/Icon';
 import type { TransitionId } from '../../../reels/model';
-
-const TRANSITION_ICONS: Record<TransitionId, IconName> = {
-  cut: 'scissors',
-  crossfade: 'blend',
-  fadeToBlack: 'moon',
-  fadeToWhite: 'sun',
-  slideLeft: 'arrowLeftToLine',
-  slideRight: 'arrowRightToLine',
-  slideUp: 'arrowUpToLine',
-  slideDown: 'arrowDownToLine',
-  zoomIn: 'zoomIn',
-  zoomOut: 'zoomOut',
-  wipe: 'columns',
-  blur: 'droplet',
-};
+import { TRANSITION_ICONS } from '../transitionIcons';
 
 interface JoinButtonProps {
   transitionId: TransitionId;

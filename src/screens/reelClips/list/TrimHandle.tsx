@@ -32,7 +32,7 @@ export default function TrimHandle({
   const isStart = edge === 'inMs';
   // A vertical movement is left to the list.
   const gesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-3, 3],
     failOffsetY: [-12, 12],
     onUpdate: event => onDrag(event.translationX, false),

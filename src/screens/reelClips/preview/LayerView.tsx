@@ -16,6 +16,7 @@ interface LayerViewProps {
   /** The size of the output on screen. */
   size: Size;
   canBlur: boolean;
+  testID?: string;
   children: ReactNode;
 }
 
@@ -24,6 +25,7 @@ export default function LayerView({
   values,
   size,
   canBlur,
+  testID,
   children,
 }: LayerViewProps): ReactElement {
   const { BlurLayer } = useServices();
@@ -40,7 +42,7 @@ export default function LayerView({
   return (
     // Without offscreen compositing, Android blends the black fill and the picture separately.
     <Animated.View
-      testID="preview-layer"
+      testID={testID}
       needsOffscreenAlphaCompositing
       style={[styles.clip, outerStyle]}
     >

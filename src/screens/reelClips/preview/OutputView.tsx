@@ -17,7 +17,8 @@ import type { TrackPlayer } from './TrackPlayer';
 import TrackVideo from './TrackVideo';
 import { usePreviewValue, type Preview } from './usePreview';
 
-const HIDDEN_VALUES = { ...NEUTRAL_VALUES, opacity: 0 };
+// A compositor skips a fully transparent video, which is then black on its first visible frame.
+const HIDDEN_VALUES = { ...NEUTRAL_VALUES, opacity: 1 / 255 };
 
 interface OutputViewProps {
   preview: Preview;
@@ -65,7 +66,7 @@ function TrackLayer({
     );
   });
   return (
-    <LayerView values={values} size={size} canBlur>
+    <LayerView values={values} size={size} canBlur testID="track-layer">
       {clip && (
         <SourceFrame framing={clip}>
           <TrackVideo

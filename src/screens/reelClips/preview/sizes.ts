@@ -5,35 +5,24 @@ export interface Size {
 
 const WIDESCREEN_SIZE = { width: 16, height: 9 };
 /** The height of the header, the clip bar, one open clip and the footer. */
-const RESERVED_HEIGHT = 420;
-const MIN_STAGE_HEIGHT = 160;
-const MAX_STAGE_HEIGHT_RATIO = 0.38;
+const RESERVED_HEIGHT = 404;
+const MAX_HEIGHT_RATIO = 0.38;
+/** The player's area is never lower, so that its controls fit. */
+export const MIN_PLAYER_HEIGHT = 160;
 
-/** Returns the largest size of `output`'s shape inside `bounds`. */
-export function fitSize(output: Size, bounds: Size): Size {
-  const scale = Math.min(
-    bounds.width / output.width,
-    bounds.height / output.height,
-  );
-  return {
-    width: Math.round(output.width * scale),
-    height: Math.round(output.height * scale),
-  };
-}
-
-/** Returns the size of the player's area: as tall as the output needs, while the list keeps enough room. */
-export function computeStageSize(output: Size | null, safeArea: Size): Size {
+/** Returns the size of the picture on screen: as large as its shape allows, while the list keeps enough room. */
+export function computeOutputSize(output: Size | null, safeArea: Size): Size {
+  const { width, height } = output ?? WIDESCREEN_SIZE;
   const maxHeight = Math.max(
-    MIN_STAGE_HEIGHT,
+    MIN_PLAYER_HEIGHT,
     Math.min(
       safeArea.height - RESERVED_HEIGHT,
-      safeArea.height * MAX_STAGE_HEIGHT_RATIO,
+      safeArea.height * MAX_HEIGHT_RATIO,
     ),
   );
-  const bounds = { width: safeArea.width, height: maxHeight };
-  const height = Math.max(
-    fitSize(output ?? WIDESCREEN_SIZE, bounds).height,
-    MIN_STAGE_HEIGHT,
-  );
-  return { width: safeArea.width, height };
+  const scale = Math.min(safeArea.width / width, maxHeight / height);
+  return {
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
 }

@@ -3,22 +3,37 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import VideoThumbnail from '../../../components/VideoThumbnail';
 import { evaluateTransition } from '../../../reels/buildKeyframes';
 import { getClipVideo } from '../../../reels/clipQueries';
 import type { Clip, TransitionId } from '../../../reels/model';
 import type { LayerValues } from '../../../reels/RenderPlan';
-import { TRANSITIONS } from '../../../reels/transitions';
-import { createStylesHook } from '../../../theme';
+import { TRANSITIONS, type Transition } from '../../../reels/transitions';
+import { createStylesHook, radius } from '../../../theme';
 import type { VideoRef } from '../../../videos/model';
 import LayerView from '../preview/LayerView';
 import type { Size } from '../preview/sizes';
+import { TRANSITION_ICONS } from '../transitionIcons';
 
 const MIDPOINT = 0.5;
+const FADE_OUT_PROGRESS = 0.28;
 const RING_WIDTH = 2;
 const RING_GAP = 2;
 const FRAME_RADIUS = 10;
+
+function roundDownToEven(value: number): number {
+  return 2 * Math.floor(value / 2);
+}
+
+/** A fade shows only its background at the midpoint, so it is drawn while the first clip is still visible. */
+function evaluateThumbnail(transition: Transition) {
+  const layers = evaluateTransition(transition, MIDPOINT);
+  return layers.outgoing.opacity + layers.incoming.opacity > 0
+    ? layers
+    : evaluateTransition(transition, FADE_OUT_PROGRESS);
+}
 
 interface TransitionOptionProps {
   transitionId: TransitionId;
@@ -43,9 +58,13 @@ export default function TransitionOption({
   const { t } = useTranslation();
   const styles = useStyles();
   const transition = TRANSITIONS[transitionId];
-  const { outgoing, incoming } = evaluateTransition(transition, MIDPOINT);
-  const frameWidth = width - 2 * (RING_WIDTH + RING_GAP);
-  const size = { width: frameWidth, height: Math.round((frameWidth * 9) / 16) };
+  const { outgoing, incoming } = evaluateThumbnail(transition);
+  // Even sizes put the seam of a slide on a pixel boundary.
+  const frameWidth = roundDownToEven(width - 2 * (RING_WIDTH + RING_GAP));
+  const size = {
+    width: frameWidth,
+    height: roundDownToEven((frameWidth * 9) / 16),
+  };
   const name = t(`reelClips.transition.names.${transitionId}`);
   return (
     <Touchable
@@ -75,7 +94,13 @@ export default function TransitionOption({
             clip={nextClip}
             videos={videos}
           />
-          <View style={styles.outline} />
+          <View style={styles.badge}>
+            <Icon
+              name={TRANSITION_ICONS[transitionId]}
+              size={12}
+              color="onVideo"
+            />
+          </View>
         </View>
       </View>
       <AppText
@@ -122,6 +147,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     option: { borderRadius: FRAME_RADIUS },
     ring: {
+      alignSelf: 'center',
       padding: RING_GAP,
       borderWidth: RING_WIDTH,
       borderColor: 'transparent',
@@ -129,13 +155,13 @@ const useStyles = createStylesHook(colors =>
     },
     selectedRing: { borderColor: colors.primary },
     frame: { overflow: 'hidden', borderRadius: FRAME_RADIUS },
-    // Keeps a frame that is all white or all black apart from the sheet.
-    outline: {
+    badge: {
       position: 'absolute',
-      inset: 0,
-      borderWidth: 1,
-      borderColor: `${colors.outline}80`,
-      borderRadius: FRAME_RADIUS,
+      left: 3,
+      bottom: 3,
+      padding: 3,
+      borderRadius: radius.pill,
+      backgroundColor: colors.videoOverlay,
     },
   }),
 );

@@ -1,0 +1,201 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  adjustSlider,
+  getPlayerProps,
+  openClipsStep,
+  pressControl,
+} from '../../test/clipsStep';
+import { createTestServices } from '../../test/createTestServices';
+import { createMarksAt } from '../../test/fixtures/reelSource';
+import { pressButton } from '../../test/renderApp';
+import { readSeededReel } from '../../test/seedReel';
+
+jest.mock('react-native-video', () =>
+  jest.requireActual<object>('../../test/fakes/FakeVideo'),
+);
+
+async function expectText(text: string | RegExp): Promise<void> {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+function expectContinueDisabled(): void {
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+}
+
+describe('inclusion', () => {
+  it('updates the running total when a clip is excluded', async () => {
+    await openClipsStep();
+    await pressControl('switch', 'Include Save at 00:50');
+    await expectText('2 clips · 0:15');
+  });
+
+  it('excludes every clip of a tag', async () => {
+    await openClipsStep();
+    await pressButton('Tags');
+    await pressControl('switch', 'Include Goal');
+    await expectText('1 clip · 0:08');
+  });
+
+  it('disables Continue until a clip is included again', async () => {
+    await openClipsStep({ marks: createMarksAt(20) });
+    await pressControl('switch', 'Include Untagged at 00:20');
+    await expectText('No clips are included');
+    expectContinueDisabled();
+
+    await pressButton('Include all');
+    await pressButton('Continue');
+    await expectText(/Step 5 of 5/);
+  });
+
+  it('lists the marks that no video covers', async () => {
+    await openClipsStep({ marks: createMarksAt(20, 130) });
+    await expectText('Not covered · 1 mark');
+    await expectText('02:10.0');
+  });
+
+  it('leads back to step 3 when no mark is covered', async () => {
+    await openClipsStep({ marks: createMarksAt(130) });
+    expectContinueDisabled();
+    await pressButton('Check alignment');
+    await expectText(/Step 3 of 5/);
+  });
+
+  it('keeps an edit whose write failed, and offers Retry', async () => {
+    const { keyValueStore } = await openClipsStep();
+    keyValueStore.failNextCall('setMany');
+    await pressControl('switch', 'Include Save at 00:50');
+    await screen.findByRole('button', { name: 'Retry' });
+    await expectText('2 clips · 0:15');
+  });
+});
+
+describe('trimming', () => {
+  it('extends a clip in steps, and shows the new first frame', async () => {
+    await openClipsStep();
+    await pressButton(/^Goal at 00:20/);
+    await pressButton('Start earlier');
+    await expectText('00:14–00:23 · 8.5 s');
+    expect(getPlayerProps()[0]).toMatchObject({ positionSec: 14.5 });
+  });
+
+  it('trims with a screen reader', async () => {
+    await openClipsStep();
+    await pressButton(/^Goal at 00:20/);
+    await adjustSlider('End of the clip', 'decrement');
+    await expectText('00:15–00:22 · 7.5 s');
+  });
+
+  it('resets a trim', async () => {
+    await openClipsStep();
+    await pressButton(/^Goal at 00:20/);
+    await pressButton('End later');
+    await pressButton('Reset trim');
+    await expectText('00:15–00:23 · 8.0 s');
+  });
+
+  it('changes the time before every mark', async () => {
+    await openClipsStep();
+    await pressButton('Timing');
+    await pressButton('Decrease Before the mark');
+    await expectText('3 clips · 0:20');
+  });
+});
+
+describe('the reel', () => {
+  it('applies a transition to all joins', async () => {
+    await openClipsStep();
+    await pressButton(/^Transition after Goal/);
+    await pressControl('radio', 'Cut');
+    await pressButton('Apply to all');
+    await expectText('3 clips · 0:24');
+  });
+
+  it('fits to a length, and undoes it', async () => {
+    await openClipsStep();
+    await pressButton('Length');
+    await pressControl('radio', '15 s');
+    await expectText('3 clips · 0:15');
+    await pressButton('Undo');
+    await expectText('3 clips · 0:23');
+  });
+
+  it('says how many clips to exclude when they cannot fit', async () => {
+    const marks = createMarksAt(10, 20, 30, 40, 50, 60, 70, 80, 90, 100, 110);
+    await openClipsStep({ marks, reel: { targetDurationSec: 15 } });
+    await expectText('Exclude 2 clips to fit 15 s');
+  });
+
+  it('moves the chosen clip to the end', async () => {
+    await openClipsStep();
+    await pressButton('Order');
+    await pressButton('Last');
+    expect(
+      await screen.findByRole('radio', { name: 'Clip 3: Goal at 00:20' }),
+    ).toBeChecked();
+  });
+
+  it('moves the crop of the clip on screen without a gesture', async () => {
+    const services = await openClipsStep({
+      reel: { outputShape: '9:16', scaleMode: 'fill' },
+    });
+    await pressButton('Show more on the right');
+    await waitFor(async () =>
+      expect(
+        Object.values((await readSeededReel(services))?.markEdits ?? {}),
+      ).toEqual([{ cropPosition: { x: 0.625, y: 0.5 } }]),
+    );
+  });
+
+  it('offers no crop while clips fit inside the frame', async () => {
+    await openClipsStep({ reel: { outputShape: '9:16', scaleMode: 'fit' } });
+    expect(screen.queryByRole('slider', { name: 'Crop' })).toBeNull();
+  });
+
+  it('mutes both players', async () => {
+    await openClipsStep();
+    await pressButton('Mute the reel');
+    await screen.findByRole('button', { name: 'Turn the sound on' });
+    expect(getPlayerProps()).toMatchObject([{ muted: true }, { muted: true }]);
+  });
+});
+
+describe('the preview', () => {
+  it('steps to the next clip with a screen reader', async () => {
+    await openClipsStep();
+    await adjustSlider('Position in the reel', 'increment');
+    await expectText('0:08 / 0:23');
+  });
+
+  it('loads the videos again after a playback error', async () => {
+    await openClipsStep();
+    await fireEvent(
+      screen.getAllByTestId('preview-video')[0] as never,
+      'error',
+    );
+    await expectText('The preview could not play');
+    await pressButton('Retry');
+    expect(getPlayerProps()).toMatchObject([
+      { positionSec: 15 },
+      { positionSec: 45 },
+    ]);
+  });
+
+  it('names a missing video, and leads to step 2', async () => {
+    const services = createTestServices();
+    services.videoLibrary.removeFile('videos/match.mp4');
+    await openClipsStep({ services });
+    await expectText('match.mp4 is missing');
+    expectContinueDisabled();
+    await pressButton('Pick it again');
+    await expectText(/Step 2 of 5/);
+  });
+
+  it('releases its players on the next step', async () => {
+    await openClipsStep();
+    await pressButton('Continue');
+    await expectText(/Step 5 of 5/);
+    expect(
+      screen.queryAllByTestId('preview-video', { includeHiddenElements: true }),
+    ).toEqual([]);
+  });
+});
