@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../../test/createTestServices';
+import { createMarkFixture } from '../../test/fixtures/records';
 import { openAlignStep, openVideoStep } from '../../test/reelWizard';
-import { pressButton } from '../../test/renderApp';
+import { pressButton, renderApp } from '../../test/renderApp';
+import { seedSession } from '../../test/seedSession';
 
 it('check 8: a nudge of +1 s moves every clip by 1 s', async () => {
   await openAlignStep({});
@@ -26,4 +29,26 @@ it('check 11: denied library access shows the reason and a settings button', asy
   ).toBeOnTheScreen();
   await pressButton('Open settings');
   expect(systemSettings.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it("saves a reel from a phone's own video in six taps", async () => {
+  const services = createTestServices();
+  await seedSession(services, [createMarkFixture()]);
+  services.videoLibrary.queuePick({});
+  await renderApp(services);
+  await pressButton(/Sunday five-a-side/);
+
+  for (const name of [
+    'Make a reel',
+    'Choose videos',
+    'Continue',
+    'Continue',
+    'Continue',
+    'Export',
+  ]) {
+    await pressButton(name);
+  }
+
+  await screen.findByText('Saved to your library');
+  expect(services.videoLibrary.savedFileUris).toHaveLength(1);
 });

@@ -67,6 +67,14 @@ it('asks about each unchecked camera before the clips', async () => {
   expect(await screen.findByText(/Step 4 of 5/)).toBeOnTheScreen();
 });
 
+it('does not offer to confirm a frame other than the mark', async () => {
+  await openAlignStep(...chapters);
+  await scrubForward(500);
+  expect(screen.queryByText('Looks right, continue')).toBeNull();
+  await pressButton('Back to mark');
+  expect(screen.getByText('Looks right, continue')).toBeOnTheScreen();
+});
+
 it('switches to another candidate with one tap', async () => {
   await openAlignStep({
     bytes: buildMp4({ creationTime: getTimestampAt(110_000) }),
@@ -83,7 +91,6 @@ it('switches to another candidate with one tap', async () => {
 
 it('applies a failed nudge once after Retry', async () => {
   const services = await openAlignStep({});
-  await services.database.read(() => Promise.resolve());
   services.keyValueStore.failNextCall('setMany');
   await pressButton('Move marks 1 s later');
   await pressButton('Retry');

@@ -128,6 +128,8 @@ test('step 3 with several videos', async ({ preview, capture }) => {
   await preview.pressButton('Continue');
   await waitForFilmstrip(preview);
   await capture('reelAlign-several-videos');
+  await dragScrubber(preview, 'Filmstrip', -60);
+  await capture('reelAlign-scrubbing-unconfirmed');
   await preview.getButton('Try another start time').scrollIntoViewIfNeeded();
   await capture('reelAlign-camera-correction');
   await preview.pressButton('Try another start time');

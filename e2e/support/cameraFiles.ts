@@ -36,6 +36,8 @@ export function createCameraFile(
 
 /** Loads the sample data at the time that `createCameraFile` assumes, and opens step 1. */
 export async function openSessionStep(preview: Preview): Promise<void> {
+  // The sample marks need the starter tags, which are stored before Home appears.
+  await preview.getButton(/New Highlight Reel/).waitFor();
   await preview.page.clock.setSystemTime(NOW_MS);
   await preview.loadSampleData();
   await preview.pressButton(/New Highlight Reel/);

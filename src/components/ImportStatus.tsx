@@ -4,7 +4,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import type { VideoImport } from '../hooks/useVideoImport';
 import { spacing, useTheme } from '../theme';
-import { VideoLibraryError } from '../videos/VideoLibrary';
 import AppText from './AppText';
 import Card from './Card';
 import Notice from './Notice';
@@ -16,7 +15,7 @@ interface ImportStatusProps {
 
 /** The progress of an import, then its error or the files that it rejected. */
 export default function ImportStatus({
-  videoImport: { isImporting, progress, error, rejectedVideos },
+  videoImport: { isImporting, progress, errorCode, rejectedVideos },
   onRetry,
 }: ImportStatusProps): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +23,6 @@ export default function ImportStatus({
   if (isImporting) {
     return <ProgressCard progress={progress} />;
   }
-  const errorCode = error instanceof VideoLibraryError ? error.code : null;
   if (errorCode === 'permissionDenied') {
     return (
       <Notice
@@ -38,7 +36,7 @@ export default function ImportStatus({
       />
     );
   }
-  if (error !== null) {
+  if (errorCode !== null) {
     return (
       <Notice
         tone="error"

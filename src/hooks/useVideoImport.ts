@@ -8,6 +8,10 @@ import type {
 } from '../operations/importPickedVideos';
 import { importVideos } from '../operations/importVideos';
 import type { RejectedVideo } from '../videos/inspectVideo';
+import {
+  VideoLibraryError,
+  type VideoLibraryErrorCode,
+} from '../videos/VideoLibrary';
 import { queryKeys } from './queryKeys';
 
 export interface VideoImport {
@@ -18,7 +22,12 @@ export interface VideoImport {
   progress: ImportProgress | null;
   /** The outcome of the latest import. */
   rejectedVideos: RejectedVideo[];
-  error: Error | null;
+  /** `libraryFailed` also stands for a failed write. */
+  errorCode: VideoLibraryErrorCode | null;
+}
+
+function getErrorCode(error: Error): VideoLibraryErrorCode {
+  return error instanceof VideoLibraryError ? error.code : 'libraryFailed';
 }
 
 /** Imports into the reel with `reelId`, or into a new session and reel when it is null. */
@@ -47,6 +56,6 @@ export function useVideoImport(reelId: string | null): VideoImport {
     isImporting: mutation.isPending,
     progress,
     rejectedVideos: mutation.data?.rejectedVideos ?? [],
-    error: mutation.error,
+    errorCode: mutation.error && getErrorCode(mutation.error),
   };
 }

@@ -21,17 +21,12 @@ import { useRetryableWrite } from './useRetryableWrite';
 import { useSettings } from './useSettings';
 import { useShowWriteError } from './useShowWriteError';
 
-interface VideoMarker {
-  markPosition: (positionMs: number, tagId: string | null) => void;
-  undoMark: (mark: Mark) => void;
-}
-
-/** Marks positions in `video`. A failed write offers Retry, which keeps the position. */
+/** Returns a function that marks a position in `video`. After a failed write, Retry keeps that position. */
 export function useVideoMarker(
   session: Session,
   video: VideoRef,
   onStored: (mark: Mark) => void,
-): VideoMarker {
+): (positionMs: number, tagId: string | null) => void {
   const { t } = useTranslation();
   const services = useServices();
   const showSnackbar = useShowSnackbar();
@@ -81,7 +76,13 @@ export function useVideoMarker(
     }
   }
 
-  const undoMark = useRetryableWrite(({ sessionId, id }: Mark) =>
+  return markPosition;
+}
+
+/** Returns a function that deletes a mark, and offers Retry after a failed write. */
+export function useUndoMark(): (mark: Mark) => void {
+  const services = useServices();
+  return useRetryableWrite(({ sessionId, id }: Mark) =>
     deleteMark(services, { sessionId, markId: id }).catch((error: unknown) => {
       // A SessionError means that the mark is already gone.
       if (!(error instanceof SessionError)) {
@@ -89,6 +90,4 @@ export function useVideoMarker(
       }
     }),
   );
-
-  return { markPosition, undoMark };
 }

@@ -12,10 +12,7 @@ export function computeVideoOffsetMs(
   );
 }
 
-export function isPositionInVideo(
-  positionMs: number,
-  video: VideoRef,
-): boolean {
+function isPositionInVideo(positionMs: number, video: VideoRef): boolean {
   return positionMs >= 0 && positionMs <= video.durationMs;
 }
 

@@ -28,9 +28,9 @@ export const reelAlign = {
     confirmed: 'Alignment confirmed',
     unconfirmed: 'Does this frame show the mark?',
     unconfirmedMessage:
-      'Aligned from {{source}}, which can be off. {{coverage}}.',
+      'Aligned from {{source}}, which can be off.\n{{coverage}}',
     editedMessage:
-      'Aligned from {{source}}, but the video looks trimmed, paused or changed in speed. {{coverage}}.',
+      'Aligned from {{source}}, but the video looks trimmed, paused or changed in speed.\n{{coverage}}',
     noStartTime: 'This video has no start time',
     noStartTimeMessage:
       'Choose a mark you remember, then drag the filmstrip to that moment.',
@@ -54,6 +54,8 @@ export const reelAlign = {
   applyToCamera: 'Correct all {{count}} videos from this camera',
   confirmAndContinue: 'Looks right, continue',
   confirmAndCheckNext: 'Looks right, next video',
+  backToMark: 'Back to mark',
+  useFrame: 'Use this frame',
   checkNext: 'Check the next video',
   addMark: 'Add mark',
   addMarkTitle: 'Add a mark at {{time}}',

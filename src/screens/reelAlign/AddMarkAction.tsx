@@ -7,7 +7,7 @@ import type { PlaybackController } from '../../components/scrubPlayer/PlaybackCo
 import Sheet from '../../components/Sheet';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { useTagAppearance } from '../../hooks/useTagAppearance';
-import { useVideoMarker } from '../../hooks/useVideoMarker';
+import { useUndoMark, useVideoMarker } from '../../hooks/useVideoMarker';
 import type { ReelSource } from '../../reels/clipWindows';
 import { spacing } from '../../theme';
 import { formatPreciseOffset } from '../../utils/formatOffset';
@@ -32,7 +32,8 @@ export default function AddMarkAction({
   const getTagAppearance = useTagAppearance();
   const [isOpen, setIsOpen] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
-  const { markPosition, undoMark } = useVideoMarker(session, video, mark => {
+  const undoMark = useUndoMark();
+  const markPosition = useVideoMarker(session, video, mark => {
     onAdded(mark.id);
     showSnackbar({
       text: t('reelAlign.markAdded'),

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import type { PlaybackController } from '../../components/scrubPlayer/PlaybackController';
 import { useReelEditor } from '../../hooks/useReelEditor';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
@@ -14,6 +16,10 @@ interface AlignFooterProps {
   uncheckedVideos: VideoRef[];
   /** The videos that a confirmation of `video` applies to. */
   correctedVideos: VideoRef[];
+  controller: PlaybackController;
+  /** Undefined when the selected mark is outside the video. */
+  markPositionMs: number | undefined;
+  onAlignToFrame: () => void;
   onConfirm: (onStored: () => void) => void;
   onSelectVideo: (videoId: string) => void;
 }
@@ -24,6 +30,9 @@ export default function AlignFooter({
   video,
   uncheckedVideos,
   correctedVideos,
+  controller,
+  markPositionMs,
+  onAlignToFrame,
   onConfirm,
   onSelectVideo,
 }: AlignFooterProps): ReactElement {
@@ -34,6 +43,11 @@ export default function AlignFooter({
   const nextVideo = uncheckedVideos.find(
     other => !isUnchecked || !correctedVideos.includes(other),
   );
+
+  const isPausedOffMark = useSyncExternalStore(controller.subscribe, () => {
+    const { isPlaying, positionMs } = controller.getState();
+    return !isPlaying && positionMs !== markPositionMs;
+  });
 
   function advance(): void {
     if (nextVideo) {
@@ -46,6 +60,19 @@ export default function AlignFooter({
 
   if (isUnchecked && video.createdAt === null) {
     return <Button label={t('common.continue')} disabled />;
+  }
+  // On any other frame, "Looks right" would confirm an alignment that is not on screen.
+  if (isUnchecked && isPausedOffMark && markPositionMs !== undefined) {
+    return (
+      <ButtonRow>
+        <Button
+          label={t('reelAlign.backToMark')}
+          variant="neutral"
+          onPress={() => controller.showFrame(markPositionMs)}
+        />
+        <Button label={t('reelAlign.useFrame')} onPress={onAlignToFrame} />
+      </ButtonRow>
+    );
   }
   if (isUnchecked) {
     return (

@@ -57,6 +57,15 @@ export default function AlignStep({
     correctAlignment({ videoId: video.id, correction, isForCamera }, onStored);
   }
 
+  function alignToFrame(): void {
+    if (selection) {
+      controller.pause();
+      const { positionMs } = controller.getState();
+      const markTimestamp = selection.mark.timestamp;
+      correct({ type: 'alignMark', markTimestamp, positionMs });
+    }
+  }
+
   function chooseCandidate(startTimeSource: StartTimeSource): void {
     correct({ type: 'chooseCandidate', source: startTimeSource });
     selectMark(null);
@@ -96,6 +105,9 @@ export default function AlignStep({
           video={video}
           uncheckedVideos={uncheckedVideos}
           correctedVideos={isForCamera ? cameraVideos : [video]}
+          controller={controller}
+          markPositionMs={clipWindow?.positionMs}
+          onAlignToFrame={alignToFrame}
           onConfirm={onStored => correct({ type: 'confirm' }, onStored)}
           onSelectVideo={onSelectVideo}
         />
@@ -141,12 +153,7 @@ export default function AlignStep({
               alignOffsetMs={video.alignOffsetMs}
               onSelectMark={selectMark}
               onNudge={deltaMs => correct({ type: 'nudge', deltaMs })}
-              onAlignToFrame={() => {
-                controller.pause();
-                const { positionMs } = controller.getState();
-                const markTimestamp = selection.mark.timestamp;
-                correct({ type: 'alignMark', markTimestamp, positionMs });
-              }}
+              onAlignToFrame={alignToFrame}
             />
           )}
         </View>

@@ -90,7 +90,7 @@ export default function MarkControls({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: spacing.sm, paddingTop: spacing.xs },
+  card: { gap: spacing.sm, padding: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   mark: { flex: 1, alignItems: 'center', gap: 2 },
   heading: {

@@ -5,7 +5,12 @@ import ColorDot from '../../components/ColorDot';
 import { useTagAppearance } from '../../hooks/useTagAppearance';
 import type { Mark } from '../../sessions/model';
 import type { Tag } from '../../tags/model';
-import { createStylesHook, radius, spacing } from '../../theme';
+import {
+  createStylesHook,
+  MIN_TARGET_SIZE,
+  radius,
+  spacing,
+} from '../../theme';
 
 /** Names the mark to look for, on the player, where it stays in view while the controls scroll. */
 export default function MarkLabel({
@@ -20,27 +25,34 @@ export default function MarkLabel({
     tags.find(({ id }) => id === mark.tagId),
   );
   return (
-    <View aria-hidden style={styles.label}>
-      <ColorDot colorHex={colorHex} />
-      <AppText
-        variant="labelSmall"
-        color="onVideo"
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {name}
-      </AppText>
+    <View aria-hidden style={styles.corner}>
+      <View style={styles.label}>
+        <ColorDot colorHex={colorHex} />
+        <AppText
+          variant="labelSmall"
+          color="onVideo"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    label: {
+    // Level with the PlaybackPill.
+    corner: {
       position: 'absolute',
       right: spacing.sm,
-      bottom: spacing.sm,
+      bottom: 0,
       maxWidth: '42%',
+      minHeight: MIN_TARGET_SIZE,
+      justifyContent: 'center',
+    },
+    label: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,

@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +7,6 @@ import Touchable from '../../components/Touchable';
 import { createStylesHook, MIN_TARGET_SIZE } from '../../theme';
 import { formatDuration, formatPreciseOffset } from '../../utils/formatOffset';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** The five items share one row, which larger text would overflow. */
 const MAX_FONT_SCALE = 1.2;
 
@@ -28,10 +27,10 @@ export default function NudgeRow({
   const styles = useStyles();
 
   function formatMagnitude(magnitudeMs: number): string {
-    if (magnitudeMs < MINUTE_MS) {
+    if (magnitudeMs < millisecondsInMinute) {
       return t('common.seconds', { value: (magnitudeMs / 1000).toFixed(1) });
     }
-    return magnitudeMs < HOUR_MS
+    return magnitudeMs < millisecondsInHour
       ? formatPreciseOffset(magnitudeMs)
       : formatDuration(magnitudeMs);
   }

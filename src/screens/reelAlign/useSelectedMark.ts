@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { PlaybackController } from '../../components/scrubPlayer/PlaybackController';
 import {
   computeClipWindows,
@@ -40,7 +40,7 @@ export function useSelectedMark(
   }).windows;
 
   const positionMs = clipWindow?.positionMs;
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (positionMs !== undefined) {
       controller.showFrame(positionMs);
     }

@@ -7,6 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import ImportStatus from '../../components/ImportStatus';
 import Notice from '../../components/Notice';
 import WizardFrame from '../../components/WizardFrame';
+import { useServices } from '../../context/ServicesContext';
 import { useReelEditor } from '../../hooks/useReelEditor';
 import { useVideoImport } from '../../hooks/useVideoImport';
 import { useMissingVideoIds, useVideoEditor } from '../../hooks/useVideos';
@@ -22,6 +23,7 @@ export default function VideoStep({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { systemSettings } = useServices();
   const { reel, session, marks, videos } = source;
   const { editReel } = useReelEditor(reel.id);
   const videoEditor = useVideoEditor(source);
@@ -64,12 +66,29 @@ export default function VideoStep({
         }
       >
         <ScrollView contentContainerStyle={styles.content}>
-          {importStatus}
-          <EmptyState
-            icon="video"
-            title={t('reelVideo.emptyTitle', { name: session.name })}
-            message={t('reelVideo.emptyMessage')}
-          />
+          {videoImport.errorCode === 'permissionDenied' ? (
+            <EmptyState
+              icon="lock"
+              title={t('reelVideo.denied.title')}
+              message={t('reelVideo.denied.message')}
+            >
+              <Button
+                label={t('common.openSettings')}
+                icon="settings"
+                variant="tonal"
+                onPress={() => void systemSettings.openSettings()}
+              />
+            </EmptyState>
+          ) : (
+            <>
+              {importStatus}
+              <EmptyState
+                icon="video"
+                title={t('reelVideo.emptyTitle', { name: session.name })}
+                message={t('reelVideo.emptyMessage')}
+              />
+            </>
+          )}
         </ScrollView>
       </WizardFrame>
     );

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import ColorDot from '../../components/ColorDot';
 import type { PlaybackController } from '../../components/scrubPlayer/PlaybackController';
@@ -16,6 +17,8 @@ import {
   spacing,
 } from '../../theme';
 import { formatPreciseOffset } from '../../utils/formatOffset';
+
+const MARK_BUTTON_HEIGHT_RATIO = 0.11;
 
 interface MarkButtonsProps {
   tags: Tag[];
@@ -33,6 +36,7 @@ export default function MarkButtons({
 }: MarkButtonsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useSafeAreaFrame();
   const getTagAppearance = useTagAppearance();
   const touchDownPositionMsRef = useRef<number | null>(null);
 
@@ -56,7 +60,10 @@ export default function MarkButtons({
         aria-label={t('videoMarking.mark')}
         onPressIn={rememberPosition}
         onPress={() => storeMark(null)}
-        style={styles.markButton}
+        style={[
+          styles.markButton,
+          { minHeight: height * MARK_BUTTON_HEIGHT_RATIO },
+        ]}
       >
         <AppText variant="display" color="onMark">
           {t('videoMarking.mark')}
@@ -104,7 +111,6 @@ export default function MarkButtons({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     markButton: {
-      flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
       padding: spacing.sm,

@@ -10,12 +10,13 @@ import { usePositionedMarks } from '../../components/scrubPlayer/usePositionedMa
 import VideoScrubber from '../../components/scrubPlayer/VideoScrubber';
 import VideoSelector from '../../components/VideoSelector';
 import { useReelEditor } from '../../hooks/useReelEditor';
-import { useVideoMarker } from '../../hooks/useVideoMarker';
+import { useUndoMark, useVideoMarker } from '../../hooks/useVideoMarker';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
 import { spacing } from '../../theme';
 import type { VideoRef } from '../../videos/model';
 import MarkButtons from './MarkButtons';
+import RecentMarks from './RecentMarks';
 import SpeedPill from './SpeedPill';
 
 interface VideoMarkerProps {
@@ -39,7 +40,8 @@ export default function VideoMarker({
   const controller = usePlaybackController(video);
   const positionedMarks = usePositionedMarks(source, video);
   const [addedMarkIds, setAddedMarkIds] = useState<string[]>([]);
-  const { markPosition, undoMark } = useVideoMarker(session, video, ({ id }) =>
+  const undoMark = useUndoMark();
+  const markPosition = useVideoMarker(session, video, ({ id }) =>
     setAddedMarkIds(ids => [id, ...ids]),
   );
   const markById = new Map(marks.map(mark => [mark.id, mark]));
@@ -96,6 +98,11 @@ export default function VideoMarker({
           lastMark={positionedMarks.find(({ id }) => id === lastMark?.id)}
           controller={controller}
           onMark={markPosition}
+        />
+        <RecentMarks
+          marks={positionedMarks}
+          tags={tags}
+          onSelect={positionMs => controller.showFrame(positionMs)}
         />
       </ScrollView>
     </Screen>
