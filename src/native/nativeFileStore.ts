@@ -1,12 +1,8 @@
-import {
-  exists,
-  getFSInfo,
-  mkdir,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { exists, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../services/FileStore';
 import { FILE_STORE_DIRECTORY } from './directories';
 import { convertPathToUri, deleteIfPresent } from './filePaths';
+import NativeVideoEncoder from './specs/NativeVideoEncoder';
 
 export function getAbsolutePath(path: string): string {
   return `${FILE_STORE_DIRECTORY}/${path}`;
@@ -18,5 +14,5 @@ export const nativeFileStore: FileStore = {
   hasFile: path => exists(getAbsolutePath(path)),
   deletePath: path => deleteIfPresent(getAbsolutePath(path)),
   getFileUri: path => convertPathToUri(getAbsolutePath(path)),
-  getFreeSpaceBytes: async () => (await getFSInfo()).freeSpace,
+  getFreeSpaceBytes: () => NativeVideoEncoder.getAvailableSpaceBytes(),
 };

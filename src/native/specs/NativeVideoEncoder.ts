@@ -5,6 +5,8 @@ export interface Spec extends TurboModule {
   /** `renderPlanJson` is a RenderPlan and `outputPath` is absolute. Rejects with an EncodeErrorCode. */
   encodePlan(renderPlanJson: string, outputPath: string): Promise<void>;
   cancelEncode(): void;
+  /** The space that the app can write to. On iOS it includes files that the system purges on demand. */
+  getAvailableSpaceBytes(): Promise<number>;
   /** Completed fraction in 0..1. */
   readonly onProgress: CodegenTypes.EventEmitter<number>;
 }
