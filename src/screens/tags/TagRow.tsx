@@ -54,6 +54,7 @@ export default function TagRow({
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {countText}
             {tag.preSec !== null &&
+              tag.postSec !== null &&
               ` · ${t('common.clipWindow', { preSec: tag.preSec, postSec: tag.postSec })}`}
           </AppText>
         </View>
