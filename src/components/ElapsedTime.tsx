@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import type { TextProps } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import type { TextVariant } from '../theme';
 import { formatOffset } from '../utils/formatOffset';
@@ -6,7 +7,7 @@ import AppText from './AppText';
 
 const SECOND_MS = 1000;
 
-interface ElapsedTimeProps {
+interface ElapsedTimeProps extends TextProps {
   startedAt: string;
   variant: TextVariant;
 }
@@ -14,7 +15,7 @@ interface ElapsedTimeProps {
 /** A running timer. Only this component renders each second. */
 export default function ElapsedTime({
   startedAt,
-  variant,
+  ...textProps
 }: ElapsedTimeProps): ReactElement {
   const { clock } = useServices();
   const startMs = Date.parse(startedAt);
@@ -36,7 +37,7 @@ export default function ElapsedTime({
 
   return (
     <AppText
-      variant={variant}
+      {...textProps}
       role="timer"
       isTabular
       numberOfLines={1}

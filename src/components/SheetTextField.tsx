@@ -1,8 +1,14 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
+import { BottomSheetTextInput, useBottomSheet } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { usePortalText } from '../hooks/usePortalText';
 import { createStylesHook, spacing, typography, useTheme } from '../theme';
 import AppText from './AppText';
+
+/** The sheet's index is -1 when closed, and approaches 0 as it opens. */
+const OPEN_SHEET_INDEX = -0.05;
 
 interface SheetTextFieldProps extends Omit<
   TextInputProps,
@@ -17,12 +23,30 @@ interface SheetTextFieldProps extends Omit<
 export default function SheetTextField({
   label,
   errorMessage,
+  value,
+  onChangeText,
+  autoFocus = false,
   ...inputProps
 }: SheetTextFieldProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const { value, maxLength, multiline } = inputProps;
+  const { maxLength, multiline } = inputProps;
+  const [text, recordTypedText] = usePortalText(value);
+
+  // Focusing a field that is still off screen scrolls the sheet out of position.
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  const { animatedIndex } = useBottomSheet();
+  const focusInput = () => inputRef.current?.focus();
+  useAnimatedReaction(
+    () => autoFocus && animatedIndex.get() > OPEN_SHEET_INDEX,
+    (shouldFocus, previousShouldFocus) => {
+      if (shouldFocus && !previousShouldFocus) {
+        scheduleOnRN(focusInput);
+      }
+    },
+  );
+
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -31,7 +55,7 @@ export default function SheetTextField({
         </AppText>
         {maxLength !== undefined && (
           <AppText variant="caption" color="onSurfaceVariant" isTabular>
-            {value.length}/{maxLength}
+            {text.length}/{maxLength}
           </AppText>
         )}
       </View>
@@ -40,6 +64,12 @@ export default function SheetTextField({
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
         {...inputProps}
+        ref={inputRef}
+        value={text}
+        onChangeText={newText => {
+          recordTypedText(newText);
+          onChangeText?.(newText);
+        }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

@@ -22,13 +22,14 @@ export const home = {
     exporting: 'Exporting your reel',
     failed: 'Your reel did not export',
     done: 'Your reel is ready',
-    detail: '{{name}} · Step {{step}} of 5',
+    detail: 'Step {{step}} of 5 · {{name}}',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage:
       'Its trims and transitions are removed. The session, its marks and your videos stay.',
     discardConfirm: 'Discard',
   },
+  readError: 'Your sessions could not be loaded',
   newerFormat: {
     title: 'Update Tapreel to make changes',
     message: 'Your data was saved by a newer version of the app.',

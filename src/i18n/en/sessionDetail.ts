@@ -43,6 +43,7 @@ export const sessionDetail = {
     hours: 'Hours',
     minutes: 'Minutes',
     seconds: 'Seconds',
+    shortUnit: { hours: 'Hr', minutes: 'Min', seconds: 'Sec' },
     earlier: '1 second earlier',
     later: '1 second later',
     invalidTime: 'Enter a time from 00:00.0 to {{end}}.',

@@ -9,7 +9,7 @@ export const sessions = {
   },
   empty: {
     title: 'No sessions yet',
-    message: 'Start one on your watch, or tap New Session.',
+    message: 'Start one on your watch or here.',
   },
   noResult: {
     title: 'No session matches “{{query}}”',

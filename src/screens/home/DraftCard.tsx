@@ -46,7 +46,7 @@ export default function DraftCard({
           >
             {t(`home.draft.${reel.state}`)}
           </AppText>
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {t('home.draft.detail', { name: session.name, step: reel.step })}
           </AppText>
         </View>

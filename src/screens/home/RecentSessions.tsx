@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import ReadError from '../../components/ReadError';
 import SectionLabel from '../../components/SectionLabel';
 import SessionCard, { SESSION_CARD_HEIGHT } from '../../components/SessionCard';
 import Skeleton from '../../components/Skeleton';
 import { useSessionOverview } from '../../hooks/useSessions';
 import { spacing } from '../../theme';
 
-export default function RecentSessions(): ReactElement {
+/** Shows nothing after a read error, which StorageNotices reports at the top of Home. */
+export default function RecentSessions(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const overview = useSessionOverview();
   if (overview.isError) {
-    return <ReadError onRetry={overview.refetch} />;
+    return null;
   }
   if (overview.data?.sessionCount === 0) {
     return <EmptyState icon="watch" title={t('home.empty')} />;

@@ -1,11 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
+import { useSessionOverview } from '../../hooks/useSessions';
 import { useStorageProblems } from '../../hooks/useStorageProblems';
 
 export default function StorageNotices(): ReactElement | null {
   const { t } = useTranslation();
   const { data: problems } = useStorageProblems();
+  const overview = useSessionOverview();
+  if (overview.isError) {
+    return (
+      <Notice
+        tone="error"
+        title={t('home.readError')}
+        message={t('common.readError.message')}
+        action={{
+          label: t('common.retry'),
+          onPress: () => void overview.refetch(),
+        }}
+      />
+    );
+  }
   if (problems?.isNewerFormat) {
     return (
       <Notice

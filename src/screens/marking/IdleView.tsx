@@ -4,12 +4,12 @@ import AppText from '../../components/AppText';
 import { useRetryableWrite } from '../../hooks/useRetryableWrite';
 import { useStartSession } from '../../hooks/useSessions';
 import type { Tag } from '../../tags/model';
-import { formatOffset } from '../../utils/formatOffset';
 import FeedbackHint from './FeedbackHint';
 import HoldToEndButton from './HoldToEndButton';
 import MarkingLayout from './MarkingLayout';
 import RoundButton from './RoundButton';
 import TagGrid from './TagGrid';
+import Timer from './Timer';
 
 export default function IdleView({ tags }: { tags: Tag[] }): ReactElement {
   const { t } = useTranslation();
@@ -21,17 +21,7 @@ export default function IdleView({ tags }: { tags: Tag[] }): ReactElement {
           {t('marking.ready')}
         </AppText>
       }
-      timer={
-        <AppText
-          variant="timer"
-          color="onSurfaceVariant"
-          isTabular
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {formatOffset(0)}
-        </AppText>
-      }
+      timer={<Timer />}
       feedback={<FeedbackHint text={t('marking.readyHint')} />}
       mainButton={
         <RoundButton

@@ -7,7 +7,6 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import ElapsedTime from '../../components/ElapsedTime';
 import { useServices } from '../../context/ServicesContext';
 import { useMarkRecorder } from '../../hooks/useMarkRecorder';
 import { useRetryableWrite } from '../../hooks/useRetryableWrite';
@@ -21,6 +20,7 @@ import LiveTagGrid from './LiveTagGrid';
 import MarkingLayout from './MarkingLayout';
 import RoundButton from './RoundButton';
 import TapFeedback from './TapFeedback';
+import Timer from './Timer';
 import { useTouchDown } from './useTouchDown';
 
 interface RecordingViewProps {
@@ -64,7 +64,7 @@ export default memo(function RecordingView({
   return (
     <MarkingLayout
       status={<LiveStatus sessionId={sessionId} />}
-      timer={<ElapsedTime startedAt={startedAt} variant="timer" />}
+      timer={<Timer startedAt={startedAt} />}
       feedback={
         <TapFeedback
           sessionId={sessionId}

@@ -12,7 +12,7 @@ import type { Mark } from '../../sessions/model';
 import { createStylesHook, getTintColor, radius, spacing } from '../../theme';
 import type { Emitter } from '../../utils/Emitter';
 
-const MIN_HEIGHT = 140;
+const MIN_HEIGHT = 124;
 const MAX_DIAMETER = 300;
 const LARGE_DIAMETER = 200;
 const RING_DURATION_MS = 550;
@@ -94,7 +94,8 @@ const useStyles = createStylesHook(colors =>
     target: {
       flexGrow: 1,
       flexShrink: 0,
-      flexBasis: MIN_HEIGHT,
+      flexBasis: '24%',
+      minHeight: MIN_HEIGHT,
       marginTop: spacing.xs,
       marginBottom: 12,
       alignItems: 'center',

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import ColorDot from '../../components/ColorDot';
 import Touchable from '../../components/Touchable';
@@ -9,11 +8,13 @@ import type { Tag } from '../../tags/model';
 import { getTintColor, MIN_TARGET_SIZE, radius, spacing } from '../../theme';
 import { useTouchDown } from './useTouchDown';
 
-const TALL_SCREEN_HEIGHT = 780;
+/** A longer name gets smaller type and a second line. */
+const SHORT_NAME_LENGTH = 10;
 
 interface TagButtonProps {
   tag: Tag;
   markCount: number;
+  isLarge: boolean;
   /** A touch there can become a scroll, so the button marks only when it is released. */
   isInScrollingGrid: boolean;
   onTap?: (tagId: string) => void;
@@ -22,11 +23,13 @@ interface TagButtonProps {
 export default memo(function TagButton({
   tag: { id, name, colorHex },
   markCount,
+  isLarge,
   isInScrollingGrid,
   onTap,
 }: TagButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isScreenTall = useSafeAreaFrame().height >= TALL_SCREEN_HEIGHT;
+  const shortNameVariant = isLarge ? 'heading' : 'label';
+  const isNameLong = name.length > SHORT_NAME_LENGTH;
   const handleTap = () => onTap?.(id);
   const touchDownProps = useTouchDown(handleTap);
   return (
@@ -39,12 +42,17 @@ export default memo(function TagButton({
       {...(isInScrollingGrid ? { onPress: handleTap } : touchDownProps)}
       style={[
         styles.button,
-        isScreenTall && styles.tallButton,
+        isLarge && styles.largeButton,
         { backgroundColor: getTintColor(colorHex) },
       ]}
     >
       <ColorDot colorHex={colorHex} size={12} />
-      <AppText variant="heading" numberOfLines={2} style={styles.name}>
+      <AppText
+        variant={isNameLong ? 'labelSmall' : shortNameVariant}
+        numberOfLines={isNameLong ? 2 : 1}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
         {name}
       </AppText>
       <AppText variant="caption" isTabular>
@@ -61,12 +69,13 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     paddingHorizontal: 12,
     borderRadius: radius.video,
   },
-  tallButton: {
+  largeButton: {
     minHeight: 64,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,
   },

@@ -3,6 +3,21 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Tag } from '../../tags/model';
 import { spacing } from '../../theme';
 import TagButton from './TagButton';
+import { useIsScreenTall } from './useIsScreenTall';
+
+const COLUMN_COUNT = 2;
+const MAX_LARGE_BUTTON_COUNT = 8;
+const GAP = spacing.sm;
+const ROUNDING_TOLERANCE = 1;
+
+/** Returns the largest height up to `availableHeight` that cuts a row in half, which shows that the grid scrolls. */
+function getScrollingHeight(availableHeight: number, rowPitch: number): number {
+  const halfRowHeight = (rowPitch - GAP) / 2;
+  const fullRowCount = Math.floor(
+    (availableHeight + ROUNDING_TOLERANCE - halfRowHeight) / rowPitch,
+  );
+  return Math.max(fullRowCount, 1) * rowPitch + halfRowHeight;
+}
 
 interface TagGridProps {
   tags: Tag[];
@@ -17,9 +32,14 @@ export default function TagGrid({
   markCountByTagId,
   onTap,
 }: TagGridProps): ReactElement {
+  const hasLargeButtons =
+    useIsScreenTall() && tags.length <= MAX_LARGE_BUTTON_COUNT;
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight - viewportHeight > 1;
+  const isScrollable =
+    viewportHeight > 0 && contentHeight - viewportHeight > ROUNDING_TOLERANCE;
+  const rowPitch =
+    (contentHeight + GAP) / Math.ceil(tags.length / COLUMN_COUNT);
   return (
     <ScrollView
       testID="tag-grid"
@@ -27,7 +47,12 @@ export default function TagGrid({
       persistentScrollbar
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
-      style={styles.grid}
+      style={[
+        styles.grid,
+        isScrollable && {
+          maxHeight: getScrollingHeight(viewportHeight, rowPitch),
+        },
+      ]}
       contentContainerStyle={styles.buttons}
     >
       {tags.map(tag => (
@@ -35,6 +60,7 @@ export default function TagGrid({
           key={tag.id}
           tag={tag}
           markCount={markCountByTagId?.[tag.id] ?? 0}
+          isLarge={hasLargeButtons}
           isInScrollingGrid={isScrollable}
           onTap={onTap}
         />
@@ -45,5 +71,5 @@ export default function TagGrid({
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 0, flexShrink: 1, marginBottom: 12 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
 });

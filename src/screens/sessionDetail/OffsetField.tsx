@@ -53,7 +53,8 @@ export default function OffsetField({
         {units.map(unit => (
           <View key={unit} style={styles[unit]}>
             <SheetTextField
-              label={t(`sessionDetail.mark.${unit}`)}
+              label={t(`sessionDetail.mark.shortUnit.${unit}`)}
+              aria-label={t(`sessionDetail.mark.${unit}`)}
               value={input[unit]}
               onChangeText={text => handleChangeText(unit, text)}
               inputMode={unit === 'seconds' ? 'decimal' : 'numeric'}
@@ -90,7 +91,6 @@ const useStyles = createStylesHook(colors =>
     field: { gap: 6 },
     row: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
       alignItems: 'flex-end',
       gap: spacing.sm,
     },

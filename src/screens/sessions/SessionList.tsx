@@ -49,19 +49,30 @@ export default function SessionList({
   function renderSession(entry: SessionSummary): ReactElement {
     const { session } = entry;
     const toggleSession = () => selection.toggleSession(session.id);
+    const isSwiped = !isSelecting && swipedId === session.id;
+
+    function handlePress(): void {
+      if (isSelecting) {
+        toggleSession();
+      } else if (!isSwiped) {
+        onOpen(session);
+      }
+    }
+
     return (
       <SwipeToDelete
         itemId={session.id}
         isEnabled={!isSelecting}
-        isSwiped={!isSelecting && swipedId === session.id}
-        onSwipe={setSwipedId}
+        isSwiped={isSwiped}
+        onSwipeStart={() => setSwipedId(session.id)}
+        onClose={() => setSwipedId(id => (id === session.id ? null : id))}
         onDelete={() => onDelete(session)}
       >
         <SessionRow
           entry={entry}
           isSelecting={isSelecting}
           isSelected={selection.isSelected(session.id)}
-          onPress={isSelecting ? toggleSession : () => onOpen(session)}
+          onPress={handlePress}
           onLongPress={toggleSession}
           onDelete={() => onDelete(session)}
         />

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import SessionSummaryView from '../../components/SessionSummaryView';
@@ -13,6 +11,7 @@ interface SessionRowProps {
   isSelected: boolean;
   onPress: () => void;
   onLongPress: () => void;
+  /** The screen reader's alternative to the swipe. */
   onDelete: () => void;
 }
 
@@ -25,33 +24,27 @@ export default function SessionRow({
 }: SessionRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    // Gesture Handler's Pressable, because the swipe around this row cancels it.
-    <Pressable
+    <Card
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
       accessibilityActions={
         isSelecting ? [] : [{ name: 'delete', label: t('common.delete') }]
       }
       onAccessibilityAction={onDelete}
+      isSelected={isSelected}
       {...pressProps}
     >
-      {({ pressed }) => (
-        <Card isSelected={isSelected} style={pressed && styles.pressed}>
-          <SessionSummaryView
-            entry={entry}
-            leading={
-              isSelecting && (
-                <Icon
-                  name={isSelected ? 'checkCircle' : 'circle'}
-                  color={isSelected ? 'primary' : 'onSurfaceVariant'}
-                />
-              )
-            }
-          />
-        </Card>
-      )}
-    </Pressable>
+      <SessionSummaryView
+        entry={entry}
+        leading={
+          isSelecting && (
+            <Icon
+              name={isSelected ? 'checkCircle' : 'circle'}
+              color={isSelected ? 'primary' : 'onSurfaceVariant'}
+            />
+          )
+        }
+      />
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });

@@ -14,7 +14,8 @@ interface SwipeToDeleteProps {
   isEnabled: boolean;
   /** Whether this is the row that was swiped last. Every other row closes. */
   isSwiped: boolean;
-  onSwipe: (itemId: string | null) => void;
+  onSwipeStart: () => void;
+  onClose: () => void;
   onDelete: () => void;
   children: ReactNode;
 }
@@ -24,7 +25,8 @@ export default function SwipeToDelete({
   itemId,
   isEnabled,
   isSwiped,
-  onSwipe,
+  onSwipeStart,
+  onClose,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
@@ -45,7 +47,8 @@ export default function SwipeToDelete({
       ref={swipeableRef}
       enabled={isEnabled}
       overshootFriction={6}
-      onSwipeableOpenStartDrag={() => onSwipe(itemId)}
+      onSwipeableOpenStartDrag={onSwipeStart}
+      onSwipeableClose={onClose}
       containerStyle={styles.container}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
@@ -53,7 +56,7 @@ export default function SwipeToDelete({
           aria-hidden={!isSwiped}
           disabled={!isSwiped}
           onPress={() => {
-            onSwipe(null);
+            onClose();
             onDelete();
           }}
           style={styles.action}
