@@ -1,0 +1,72 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import type { TestInstance } from 'test-renderer';
+import type { Mark, Session } from '../src/sessions/model';
+import { listMarks, listSessions } from '../src/sessions/store';
+import type { TestServices } from './createTestServices';
+import { pressButton } from './renderApp';
+
+const TIMELINE_ROW_NAME = /^[\d:]+\.\d, /;
+
+/** FlashList recycles its cells, so their order on screen is that of their `top`, not of the tree. */
+function getCellTop(element: TestInstance | null): number {
+  if (element === null) {
+    throw new Error('element is not inside a list cell');
+  }
+  const style = StyleSheet.flatten(
+    element.props.style as ViewStyle | undefined,
+  );
+  return typeof style?.top === 'number'
+    ? style.top
+    : getCellTop(element.parent);
+}
+
+/** The labels of the mounted timeline rows from the top, such as "00:20.0, Goal". */
+export function getTimelineLabels(): string[] {
+  return screen
+    .queryAllByRole('button', { name: TIMELINE_ROW_NAME })
+    .sort((first, second) => getCellTop(first) - getCellTop(second))
+    .map(row => String(row.props.accessibilityLabel));
+}
+
+/** Goes from Home to a recording phone session. */
+export async function startPhoneSession(): Promise<void> {
+  await pressButton('New Session');
+  await pressButton('Start');
+  await screen.findByRole('button', { name: 'Mark' });
+}
+
+export async function selectSessions(...names: RegExp[]): Promise<void> {
+  await pressButton('Select');
+  for (const name of names) {
+    await userEvent.press(await screen.findByRole('checkbox', { name }));
+  }
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function performAccessibilityAction(
+  element: TestInstance,
+  actionName: string,
+): Promise<unknown> {
+  return fireEvent(element, 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+export async function readSessions({
+  database,
+}: TestServices): Promise<Session[]> {
+  const entries = await database.read(listSessions);
+  return entries.map(({ session }) => session);
+}
+
+/** The marks of the latest session. */
+export async function readMarks(services: TestServices): Promise<Mark[]> {
+  const [session] = await readSessions(services);
+  return session
+    ? services.database.read(reader => listMarks(reader, session.id))
+    : [];
+}
