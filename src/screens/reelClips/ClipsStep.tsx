@@ -9,7 +9,7 @@ import WizardFrame from '../../components/WizardFrame';
 import { computeReelDurationMs } from '../../reels/clipQueries';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
-import { createStylesHook } from '../../theme';
+import { createStylesHook, spacing } from '../../theme';
 import { formatDuration } from '../../utils/formatOffset';
 import ClipList from './list/ClipList';
 import PreviewPanel from './PreviewPanel';
@@ -35,9 +35,12 @@ export default function ClipsStep({
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const screenRef = useRef<ComponentRef<typeof View>>(null);
   const [playerBottom, setPlayerBottom] = useState(0);
+  // Fixed while a sheet is open, because the sheet slides off screen when its top inset changes.
+  const [sheetTop, setSheetTop] = useState(0);
 
   const openSheet = (name: SheetName) => {
     preview.controller.showStill(null);
+    setSheetTop(playerBottom + spacing.xs);
     setSheetName(name);
   };
 
@@ -118,7 +121,7 @@ export default function ClipsStep({
           editor={editor}
           sheetName={sheetName}
           joinMarkId={joinMarkId}
-          playerBottom={playerBottom}
+          visibleTopHeight={sheetTop}
           onClose={() => setSheetName(null)}
         />
       </WizardFrame>

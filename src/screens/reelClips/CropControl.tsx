@@ -104,5 +104,5 @@ export default function CropControl({
 
 const styles = StyleSheet.create({
   output: { pointerEvents: 'none' },
-  surround: { flex: 1, opacity: 0.3 },
+  surround: { flex: 1, opacity: 0.35 },
 });

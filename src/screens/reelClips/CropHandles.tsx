@@ -73,11 +73,7 @@ export default function CropHandles({
             style={styles.surface}
           >
             <View style={styles.hint}>
-              <AppText
-                variant="caption"
-                color="onVideo"
-                maxFontSizeMultiplier={1.2}
-              >
+              <AppText variant="caption" color="onVideo">
                 {t('reelClips.crop.hint')}
               </AppText>
             </View>
@@ -109,12 +105,11 @@ const useStyles = createStylesHook(colors =>
     surface: {
       flex: 1,
       alignItems: 'flex-end',
-      justifyContent: 'flex-end',
       padding: spacing.sm,
     },
     hint: {
       paddingHorizontal: 10,
-      paddingVertical: 7,
+      paddingVertical: spacing.xs,
       borderRadius: radius.pill,
       backgroundColor: colors.videoOverlay,
     },

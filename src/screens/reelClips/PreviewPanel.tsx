@@ -70,6 +70,7 @@ export default function PreviewPanel({
         }
         style={[
           styles.stage,
+          !shownProblem && reel.scaleMode === 'fill' && styles.blackStage,
           { minHeight: Math.max(outputSize.height, MIN_PLAYER_HEIGHT) },
         ]}
       >
@@ -163,6 +164,8 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radius.video,
       backgroundColor: colors.surface,
     },
+    // Only for filled clips. The black bars of fitted ones have to stand out from the stage.
+    blackStage: { backgroundColor: colors.video },
     barRow: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -23,6 +23,6 @@ export function computeOutputSize(output: Size | null, safeArea: Size): Size {
   const scale = Math.min(safeArea.width / width, maxHeight / height);
   return {
     width: Math.round(width * scale),
-    height: Math.round(height * scale),
+    height: Math.ceil(height * scale),
   };
 }

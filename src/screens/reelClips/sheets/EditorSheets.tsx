@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { spacing } from '../../../theme';
 import { findMarkClipIndex } from '../preview/timeline';
 import type { ClipEditor } from '../useClipEditor';
 import LengthSheet from './LengthSheet';
@@ -24,7 +23,7 @@ interface EditorSheetsProps {
   sheetName: SheetName | null;
   /** A mark of the clip whose transition is being chosen. */
   joinMarkId: string | null;
-  playerBottom: number;
+  visibleTopHeight: number;
   onClose: () => void;
 }
 
@@ -33,14 +32,14 @@ export default function EditorSheets({
   editor,
   sheetName,
   joinMarkId,
-  playerBottom,
+  visibleTopHeight,
   onClose,
 }: EditorSheetsProps): ReactElement {
   const getSheetProps = (name: SheetName): EditorSheetProps => ({
     editor,
     isOpen: sheetName === name,
     onClose,
-    visibleTopHeight: playerBottom + spacing.xs,
+    visibleTopHeight,
   });
   const [clip, nextClip] =
     joinMarkId === null

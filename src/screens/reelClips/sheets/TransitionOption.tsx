@@ -107,6 +107,7 @@ export default function TransitionOption({
         variant="caption"
         color={isSelected ? 'primary' : 'onSurface'}
         isCentered
+        style={styles.name}
       >
         {name}
       </AppText>
@@ -146,6 +147,7 @@ function StillLayer({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     option: { borderRadius: FRAME_RADIUS },
+    name: { paddingHorizontal: 2 },
     ring: {
       alignSelf: 'center',
       padding: RING_GAP,

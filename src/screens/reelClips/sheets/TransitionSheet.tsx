@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Sheet from '../../../components/Sheet';
 import { setAllTransitions, setClipTransition } from '../../../reels/edits';
@@ -19,6 +19,8 @@ const COLUMN_COUNT = 3;
 /** Fits three rows below the player of a 640 dp screen. */
 const COMPACT_COLUMN_COUNT = 4;
 const MIN_HEIGHT_FOR_THREE_COLUMNS = 500;
+/** Above this, the longest name no longer fits a compact column. */
+const MAX_COMPACT_FONT_SCALE = 1.2;
 
 interface TransitionSheetProps extends EditorSheetProps {
   clip: Clip;
@@ -33,13 +35,13 @@ export default function TransitionSheet({
 }: TransitionSheetProps): ReactElement {
   const { t } = useTranslation();
   const appFrame = useSafeAreaFrame();
-  const columnCount =
-    appFrame.height - sheetProps.visibleTopHeight >=
-    MIN_HEIGHT_FOR_THREE_COLUMNS
-      ? COLUMN_COUNT
-      : COMPACT_COLUMN_COUNT;
+  const isCompact =
+    appFrame.height - sheetProps.visibleTopHeight <
+      MIN_HEIGHT_FOR_THREE_COLUMNS &&
+    PixelRatio.getFontScale() <= MAX_COMPACT_FONT_SCALE;
+  const columnCount = isCompact ? COMPACT_COLUMN_COUNT : COLUMN_COUNT;
   const optionWidth = Math.floor(
-    (appFrame.width - 2 * spacing.md) / columnCount,
+    (appFrame.width - 2 * (spacing.md - spacing.xs)) / columnCount,
   );
   const isUsedForAll = editor.includedClips
     .slice(0, -1)
@@ -90,7 +92,8 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
+    marginHorizontal: -spacing.sm,
     rowGap: spacing.xs,
   },
 });
