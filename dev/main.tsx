@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import { releaseAllVideos } from '../src/operations/deleteAllData';
 import { systemClock } from '../src/utils/Clock';
 import { uuidGenerator } from '../src/utils/IdGenerator';
 import Controls from './preview/Controls';
@@ -36,7 +37,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       <Controls
         previewState={previewState}
         onLoadSampleData={() => loadSampleData(services)}
-        onDeletePickedVideos={() => services.videoLibrary.releaseAllVideos()}
+        onDeletePickedVideos={() => releaseAllVideos(services.videoLibrary)}
         onWatchStatusChange={status => watch.link.setStatus(status)}
       />
       <OutputFiles previewState={previewState} />

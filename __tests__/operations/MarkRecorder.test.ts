@@ -75,6 +75,16 @@ describe('recordTap', () => {
   });
 });
 
+describe('endSession', () => {
+  it('keeps the session recording when a tap that was still being written fails', async () => {
+    services.keyValueStore.failNextCall('setMany');
+    void recorder.recordTap(sessionId, null);
+    await expect(recorder.endSession(sessionId)).rejects.toThrow(
+      'could not be stored',
+    );
+  });
+});
+
 describe('after a failed write', () => {
   beforeEach(async () => {
     services.keyValueStore.failNextCall('setMany');

@@ -1,10 +1,12 @@
+import {
+  PURGE_DELAY_MS,
+  startCleanupSchedule,
+} from '../../src/operations/cleanup';
 import { deleteAllData } from '../../src/operations/deleteAllData';
 import {
   deleteSessions,
-  PURGE_DELAY_MS,
   purgeDeletedSessions,
   restoreSessions,
-  startPurgeSchedule,
 } from '../../src/operations/deleteSessions';
 import { runStartup } from '../../src/operations/runStartup';
 import { startPhoneSession } from '../../src/operations/sessionOperations';
@@ -18,7 +20,6 @@ import {
   readSessionMarks,
   reopenDatabase,
   seedSession,
-  waitForDatabase,
   type DataServices,
 } from '../../test/createDataServices';
 import { createReelFixture } from '../../test/fixtures/reel';
@@ -39,9 +40,13 @@ beforeEach(async () => {
 });
 
 describe('deleteSessions', () => {
-  it('hides the session and its drafts', async () => {
+  it('hides the session', async () => {
     await deleteSessions(services, ['session-1']);
     expect(await readAllSessions(services)).toEqual([]);
+  });
+
+  it("hides the session's drafts", async () => {
+    await deleteSessions(services, ['session-1']);
     expect(await services.database.read(listUnfinishedReels)).toEqual([]);
   });
 
@@ -56,11 +61,16 @@ describe('deleteSessions', () => {
 });
 
 describe('restoreSessions', () => {
-  it('brings back the marks, and a later purge leaves them and the video', async () => {
+  it('brings back the marks', async () => {
+    await deleteSessions(services, ['session-1']);
+    await restoreSessions(services, ['session-1']);
+    expect(await readSessionMarks(services)).toEqual(createMarkSeries(120));
+  });
+
+  it('exempts the session from the next purge', async () => {
     await deleteSessions(services, ['session-1']);
     await restoreSessions(services, ['session-1']);
     await purgeDeletedSessions(services);
-    expect(await readSessionMarks(services)).toEqual(createMarkSeries(120));
     expect(services.videoLibrary.releasedAssetUris).toEqual([]);
   });
 
@@ -119,6 +129,16 @@ describe('purgeDeletedSessions', () => {
     expect(services.videoLibrary.releasedAssetUris).toEqual([]);
   });
 
+  it('is not blocked by a video that cannot be released', async () => {
+    jest
+      .spyOn(services.videoLibrary, 'releaseVideo')
+      .mockRejectedValue(new Error('Release failed'));
+    await purgeDeletedSessions(services).catch(() => undefined);
+    expect(services.keyValueStore.textByKey.has('session/session-1')).toBe(
+      false,
+    );
+  });
+
   it('releases the video at the next launch when the app was killed first', async () => {
     await runStartup(reopenDatabase(services));
     expect(services.videoLibrary.releasedAssetUris).toEqual([
@@ -127,7 +147,7 @@ describe('purgeDeletedSessions', () => {
   });
 });
 
-describe('startPurgeSchedule', () => {
+describe('startCleanupSchedule', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
@@ -137,10 +157,9 @@ describe('startPurgeSchedule', () => {
   ])(
     '%i ms after a deletion has released %i videos',
     async (delayMs, expectedCount) => {
-      startPurgeSchedule(services);
+      startCleanupSchedule(services, () => false);
       await deleteSessions(services, ['session-1']);
-      jest.advanceTimersByTime(delayMs);
-      await waitForDatabase(services);
+      await jest.advanceTimersByTimeAsync(delayMs);
       expect(services.videoLibrary.releasedAssetUris).toHaveLength(
         expectedCount,
       );
@@ -174,6 +193,15 @@ describe('deleteAllData', () => {
     await services.videoLibrary.pickVideos();
     await deleteAllData(services);
     expect(services.videoLibrary.releasedAssetUris).toHaveLength(1);
+  });
+
+  it('deletes the thumbnails', async () => {
+    const deleteThumbnails = jest.spyOn(
+      services.videoLibrary,
+      'deleteThumbnails',
+    );
+    await deleteAllData(services);
+    expect(deleteThumbnails).toHaveBeenCalledTimes(1);
   });
 
   it('cancels an export', async () => {

@@ -2,12 +2,14 @@ import { exportReel } from '../../src/operations/exportReel';
 import { discardReel, updateReelFields } from '../../src/operations/reelDrafts';
 import { recoverInterruptedExports } from '../../src/operations/recoverInterruptedExports';
 import { saveReelOutputs } from '../../src/operations/saveReelOutputs';
+import { writeVideo } from '../../src/videos/store';
 import { VideoLibraryError } from '../../src/videos/VideoLibrary';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
 import { createMarksAt } from '../../test/fixtures/reelSource';
+import { createVideoRefFixture } from '../../test/fixtures/videoRef';
 import { readSeededReel, seedReel } from '../../test/seedReel';
 
 const REEL_PATH = 'reels/reel-1/Sunday five-a-side.mp4';
@@ -33,13 +35,13 @@ async function startHungExport(
   fileIndex: number,
 ): Promise<{ cancelExport: () => Promise<void> }> {
   const controller = new AbortController();
-  const isHung = services.reelRenderer.hangNextRender(fileIndex);
-  const isFinished = runExport(controller.signal);
-  await isHung;
+  const hang = services.reelRenderer.hangNextRender(fileIndex);
+  const completion = runExport(controller.signal);
+  await hang;
   return {
     cancelExport: () => {
       controller.abort();
-      return isFinished;
+      return completion;
     },
   };
 }
@@ -72,9 +74,9 @@ describe('one reel', () => {
 
   it('renders nothing when cancelled before the render starts', async () => {
     const controller = new AbortController();
-    const isFinished = runExport(controller.signal);
+    const completion = runExport(controller.signal);
     controller.abort();
-    await isFinished;
+    await completion;
     expect(listRenderedPaths()).toEqual([]);
   });
 
@@ -98,6 +100,27 @@ describe('one reel', () => {
       code: 'insufficientStorage',
       freeBytes: 30e6,
       requiredBytes: expect.closeTo(56.7e6, -5) as number,
+    });
+  });
+
+  it('needs the same size to render a file that the library already has', async () => {
+    await runExport();
+    await services.fileStore.deletePath(REEL_PATH);
+    services.fileStore.freeSpaceBytes = 30e6;
+    await runExport();
+    expect((await readSeededReel(services))?.failure).toMatchObject({
+      requiredBytes: expect.closeTo(56.7e6, -5) as number,
+    });
+  });
+
+  it('takes the poster of a kept file from a video that was picked again', async () => {
+    await runExport();
+    await services.database.write(transaction =>
+      writeVideo(transaction, createVideoRefFixture({ assetUri: 'new.mp4' })),
+    );
+    await runExport();
+    expect(await readSeededReel(services)).toMatchObject({
+      outputs: [{ poster: { assetUri: 'new.mp4' } }],
     });
   });
 

@@ -65,3 +65,12 @@ it('discards a reel with its files', async () => {
   expect(await readSeededReel(services)).toBeNull();
   expect(services.fileStore.textByPath.size).toBe(0);
 });
+
+it('keeps a reel whose files cannot be deleted, so that it can be discarded again', async () => {
+  await seedReel(services);
+  jest
+    .spyOn(services.fileStore, 'deletePath')
+    .mockRejectedValue(new Error('EIO'));
+  await discardReel(services, 'reel-1').catch(() => undefined);
+  expect(await readSeededReel(services)).not.toBeNull();
+});

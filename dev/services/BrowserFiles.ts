@@ -17,6 +17,10 @@ export class BrowserFiles {
     return files;
   }
 
+  listPaths(): string[] {
+    return [...this.entriesByPath.keys()];
+  }
+
   getFile(path: string): File | undefined {
     return this.entriesByPath.get(path)?.file;
   }
@@ -40,7 +44,7 @@ export class BrowserFiles {
   }
 
   async deleteFiles(shouldDelete: (path: string) => boolean): Promise<void> {
-    for (const path of [...this.entriesByPath.keys()].filter(shouldDelete)) {
+    for (const path of this.listPaths().filter(shouldDelete)) {
       await del(path, this.store);
       URL.revokeObjectURL(this.getUrl(path));
       this.entriesByPath.delete(path);

@@ -81,7 +81,13 @@ export function createDevVideoLibrary({
       );
     },
     releaseVideo: assetUri => files.deleteFiles(path => path === assetUri),
-    releaseAllVideos: () =>
-      files.deleteFiles(path => path.startsWith(`${PICKED_VIDEO_DIRECTORY}/`)),
+    listRetainedVideos: () =>
+      Promise.resolve(
+        files
+          .listPaths()
+          .filter(path => path.startsWith(`${PICKED_VIDEO_DIRECTORY}/`)),
+      ),
+    // The preview keeps no thumbnail in storage.
+    deleteThumbnails: () => Promise.resolve(),
   };
 }

@@ -1,59 +1,44 @@
-import type { ReelSource } from '../reels/clipWindows';
-import { createDraftReel, MIN_CLIP_DURATION_MS } from '../reels/model';
-import type { VideoRef } from '../videos/model';
+import {
+  computeSpanWindows,
+  getVideoSpan,
+  type ClipWindow,
+  type VideoSpan,
+} from '../reels/clipWindows';
+import { MIN_CLIP_DURATION_MS } from '../reels/model';
 import type { ExportSource } from './ExportSource';
 
-// Exports take their windows from the reel code, which reads a reel and its videos.
-// The records that this module creates for it are never stored.
-
-/** Returns the input of an unedited reel of `videos`, with the default window from Settings. */
-export function createClipSource(
-  { session, marks, tags, settings }: ExportSource,
-  videos: VideoRef[],
-): ReelSource {
-  const reel = createDraftReel({
-    id: session.id,
-    sessionId: session.id,
-    videoRefIds: videos.map(video => video.id),
-    createdAt: session.startedAt,
-    preSec: settings.preSec,
-    postSec: settings.postSec,
-  });
-  return { reel, session, marks, tags, videos };
+/** Returns the windows that an unedited reel would have, with the default seconds from Settings. */
+export function computeExportWindows(
+  { marks, tags, settings }: ExportSource,
+  spans: VideoSpan[],
+): ClipWindow[] {
+  const reel = { ...settings, markEdits: {} };
+  return computeSpanWindows({ reel, marks, tags }, spans).windows;
 }
 
-/** Returns a video that spans the session, and any marks that arrived after its end. */
-function createSessionSpanVideo({ session, marks }: ExportSource): VideoRef {
+export function listVideoSpans({ videos, session }: ExportSource): VideoSpan[] {
+  return videos.map(video => getVideoSpan(video, session));
+}
+
+/** Without an origin video, the span is the session and any marks that arrived after its end. */
+export function resolveOriginVideo({
+  originVideo,
+  session,
+  marks,
+}: ExportSource): VideoSpan {
+  if (originVideo !== null) {
+    return getVideoSpan(originVideo, session);
+  }
   const sessionDurationMs =
     Date.parse(session.endedAt ?? session.startedAt) -
     Date.parse(session.startedAt);
   return {
     id: session.id,
-    sessionId: session.id,
-    createdAt: session.startedAt,
-    alignOffsetMs: 0,
+    offsetMs: 0,
     durationMs: Math.max(
       sessionDurationMs,
-      marks[marks.length - 1]?.offsetMs ?? 0,
+      marks.at(-1)?.offsetMs ?? 0,
       MIN_CLIP_DURATION_MS,
     ),
-    // Clip windows do not depend on the remaining fields.
-    assetUri: '',
-    fileName: '',
-    width: 0,
-    height: 0,
-    frameRate: 0,
-    hasAudio: false,
-    fingerprint: '',
-    startTimeSource: null,
-    startTimeCandidates: [],
-    alignmentState: 'confirmed',
-    isEdited: false,
-    cameraId: null,
-    chapter: null,
   };
-}
-
-export function resolveOriginVideo(source: ExportSource): VideoRef {
-  return source.originVideo ?? createSessionSpanVideo(source);
 }

@@ -1,8 +1,7 @@
 import { getClipVideo } from '../reels/clipQueries';
-import { deriveClips } from '../reels/deriveClips';
-import type { Clip } from '../reels/model';
+import { mergeWindows, type WindowGroup } from '../reels/deriveClips';
 import type { VideoRef } from '../videos/model';
-import { createClipSource } from './clipSource';
+import { computeExportWindows, listVideoSpans } from './clipSource';
 import type { ExportSource } from './ExportSource';
 import {
   convertFrameCount,
@@ -81,9 +80,11 @@ function createMarkerElement(
 /** `start` and the markers count the asset's frames. `offset` and `duration` count the sequence's. */
 function createSequenceElement(source: ExportSource): object {
   const { videos } = source;
-  const getAsset = (clip: Clip) =>
+  const getAsset = (clip: WindowGroup) =>
     createAsset(getClipVideo(clip, videos), videos);
-  const { clips } = deriveClips(createClipSource(source, videos));
+  const clips = mergeWindows(
+    computeExportWindows(source, listVideoSpans(source)),
+  );
   const [firstClip] = clips;
   if (firstClip === undefined) {
     throw new RangeError('source.videos must cover at least one mark');
@@ -106,12 +107,12 @@ function createSequenceElement(source: ExportSource): object {
       inFrame + convertFrameCount(durationFrames, sequenceRate, asset.rate) - 1;
     clipElements.push({
       '@ref': asset.id,
-      '@name': formatMarkLabel(resolveMark(clip.marks[0])),
+      '@name': formatMarkLabel(resolveMark(clip.windows[0])),
       '@offset': formatFrameTime(offsetFrames, sequenceRate),
       '@start': formatFrameTime(inFrame, asset.rate),
       '@duration': formatFrameTime(durationFrames, sequenceRate),
       '@format': asset.formatId,
-      marker: clip.marks.map(mark =>
+      marker: clip.windows.map(mark =>
         createMarkerElement(resolveMark(mark), lastFrame, asset.rate),
       ),
     });

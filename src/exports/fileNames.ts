@@ -1,6 +1,9 @@
 import sanitizeFileName from 'sanitize-filename';
 import { i18n } from '../i18n';
-import { getUtf8ByteCount } from './text';
+import { getUtf8ByteCount } from '../utils/getUtf8ByteCount';
+
+/** The FileStore directory of the list exports. */
+export const EXPORT_DIRECTORY = 'exports';
 
 // File systems allow 255 bytes. The remainder holds separators, a number and the extension.
 const MAX_BASE_NAME_BYTES = 200;

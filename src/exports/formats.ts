@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 import { CodedError } from '../utils/CodedError';
-import { resolveOriginVideo } from './clipSource';
+import { listVideoSpans, resolveOriginVideo } from './clipSource';
 import type { ExportSource, UnavailableReason } from './ExportSource';
 import { formatFcpxml } from './fcpxml';
 import { createFileName } from './fileNames';
@@ -102,11 +102,13 @@ export function getFormatStatus(
   if (timeBase === 'session') {
     return { unavailableReason: null, omittedMarkCount: 0 };
   }
-  const videos =
-    timeBase === 'origin' ? [resolveOriginVideo(source)] : source.videos;
-  const markCount = countCoveredMarks(source, videos);
+  const spans =
+    timeBase === 'origin'
+      ? [resolveOriginVideo(source)]
+      : listVideoSpans(source);
+  const markCount = countCoveredMarks(source, spans);
   const omittedMarkCount = source.marks.length - markCount;
-  if (videos.length === 0) {
+  if (spans.length === 0) {
     return { unavailableReason: 'noAlignedVideo', omittedMarkCount };
   }
   if (markCount === 0) {

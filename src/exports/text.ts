@@ -11,19 +11,3 @@ export function convertToSingleLine(text: string): string {
 export function replaceAngleBrackets(text: string): string {
   return text.replace(/</g, '＜').replace(/>/g, '＞');
 }
-
-export function getUtf8ByteCount(text: string): number {
-  let byteCount = 0;
-  for (const character of text) {
-    const codePoint = character.codePointAt(0) ?? 0;
-    byteCount +=
-      codePoint < 0x80
-        ? 1
-        : codePoint < 0x800
-          ? 2
-          : codePoint < 0x10000
-            ? 3
-            : 4;
-  }
-  return byteCount;
-}

@@ -1,9 +1,9 @@
 import { i18n } from '../i18n';
-import { computeClipWindows } from '../reels/clipWindows';
+import { getVideoSpan, type VideoSpan } from '../reels/clipWindows';
 import type { ClipMark } from '../reels/model';
 import type { Tag } from '../tags/model';
 import { computeAlignedStartMs, type VideoRef } from '../videos/model';
-import { createClipSource, resolveOriginVideo } from './clipSource';
+import { computeExportWindows, resolveOriginVideo } from './clipSource';
 import type { ExportSource } from './ExportSource';
 import { joinMarksWithTags } from './listFormats';
 import { convertToSingleLine } from './text';
@@ -36,20 +36,20 @@ export function createMarkResolver(
 
 /** Positions the marks relative to `source.originVideo`, or else to the session start. */
 export function createTimeline(source: ExportSource): Timeline {
-  const video = resolveOriginVideo(source);
-  const { windows } = computeClipWindows(createClipSource(source, [video]));
+  const span = resolveOriginVideo(source);
+  const windows = computeExportWindows(source, [span]);
   return {
-    durationMs: video.durationMs,
+    durationMs: span.durationMs,
     marks: windows.map(createMarkResolver(source)),
   };
 }
 
-/** Counts the marks that fall within at least one of `videos`. */
+/** Counts the marks that fall within at least one of `spans`. */
 export function countCoveredMarks(
   source: ExportSource,
-  videos: VideoRef[],
+  spans: VideoSpan[],
 ): number {
-  return computeClipWindows(createClipSource(source, videos)).windows.length;
+  return computeExportWindows(source, spans).length;
 }
 
 /** Returns "tag: note", or whichever of the two exists, or a generic word. */
@@ -79,7 +79,9 @@ export function selectDefaultOriginVideo(
   let originVideo: VideoRef | null = null;
   let maxMarkCount = 0;
   for (const video of source.videos) {
-    const markCount = countCoveredMarks(source, [video]);
+    const markCount = countCoveredMarks(source, [
+      getVideoSpan(video, source.session),
+    ]);
     if (markCount > maxMarkCount) {
       originVideo = video;
       maxMarkCount = markCount;

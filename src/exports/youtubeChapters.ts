@@ -1,7 +1,8 @@
 import { i18n } from '../i18n';
 import { formatDuration } from '../utils/formatOffset';
+import { getUtf8ByteCount } from '../utils/getUtf8ByteCount';
 import type { ExportSource, UnavailableReason } from './ExportSource';
-import { getUtf8ByteCount, replaceAngleBrackets } from './text';
+import { replaceAngleBrackets } from './text';
 import { createTimeline, formatMarkLabel } from './timeline';
 
 // YouTube ignores a chapter list that breaks either of these rules or does not begin at 0:00.

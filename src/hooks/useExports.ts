@@ -1,5 +1,5 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { ExportSource } from '../exports/ExportSource';
 import type { ExportFormatId } from '../exports/formats';
@@ -65,11 +65,26 @@ export function useExportSource(sessionId: string): ExportSourceResult {
   return source ? { status: 'ready', source } : { status: 'missing' };
 }
 
-export function useShareExportFile(
-  source: ExportSource,
-): UseMutationResult<void, Error, ExportFormatId> {
+type ShareExportResult = {
+  mutate: (formatId: ExportFormatId) => void;
+  /** True while the file is being written, and not while the share sheet is open. */
+  isPending: boolean;
+} & (
+  | { error: Error; variables: ExportFormatId }
+  | { error: null; variables: ExportFormatId | undefined }
+);
+
+/** `error` is that of the write or of the share sheet, and `variables` is the latest format. */
+export function useShareExportFile(source: ExportSource): ShareExportResult {
   const services = useServices();
-  return useMutation({
-    mutationFn: formatId => shareExportFile(services, formatId, source),
+  const [shareError, setShareError] = useState<Error | null>(null);
+  const mutation = useMutation({
+    mutationFn: (formatId: ExportFormatId) => {
+      setShareError(null);
+      return shareExportFile(services, formatId, source, setShareError);
+    },
   });
+  return mutation.isSuccess && shareError
+    ? { ...mutation, error: shareError }
+    : mutation;
 }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { updateReelFields } from '../operations/reelDrafts';
 import type { Reel } from '../reels/model';
+import { formatTimestamp } from '../sessions/rules';
 import { queryKeys } from './queryKeys';
 import { useShowWriteError } from './useShowWriteError';
 
@@ -60,7 +61,7 @@ export function useReelEditor(reelId: string): ReelEditor {
       if (!reel) {
         return;
       }
-      const updatedAt = new Date(services.clock.getTimeMs()).toISOString();
+      const updatedAt = formatTimestamp(services.clock.getTimeMs());
       const editedReel = { ...edit(reel), updatedAt };
       queryClient.setQueryData(unsavedKey, {
         ...getUnsavedFields(queryClient, reelId),

@@ -5,7 +5,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
-import { discardReel, openReelDraft } from '../operations/reelDrafts';
+import { discardReelAndVideos } from '../operations/cleanup';
+import { openReelDraft } from '../operations/reelDrafts';
 import type { Reel } from '../reels/model';
 import { listReels, listUnfinishedReels, readReel } from '../reels/store';
 import { queryKeys } from './queryKeys';
@@ -59,5 +60,7 @@ export function useOpenReelDraft(): UseMutationResult<Reel, Error, string> {
 /** Takes a reel id. */
 export function useDiscardReel(): UseMutationResult<void, Error, string> {
   const services = useServices();
-  return useMutation({ mutationFn: reelId => discardReel(services, reelId) });
+  return useMutation({
+    mutationFn: reelId => discardReelAndVideos(services, reelId),
+  });
 }

@@ -1,14 +1,22 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { startPurgeSchedule } from '../operations/deleteSessions';
+import { startCleanupSchedule } from '../operations/cleanup';
 import { runStartup } from '../operations/runStartup';
 import { queryKeys } from './queryKeys';
 
-/** Prepares the data, and purges deleted sessions from then on. Mount it once, above every screen. */
+/** Prepares the data, and schedules the cleanup from then on. Mount it once, above every screen. */
 export function useStartup(): UseQueryResult<null> {
   const services = useServices();
-  useEffect(() => startPurgeSchedule(services), [services]);
+  const queryClient = useQueryClient();
+  useEffect(
+    () => startCleanupSchedule(services, () => queryClient.isMutating() > 0),
+    [services, queryClient],
+  );
   return useQuery({
     queryKey: queryKeys.startup,
     queryFn: async () => {

@@ -1,4 +1,4 @@
-import { exists, mkdir } from '@dr.pogodin/react-native-fs';
+import { exists, mkdir, readdir } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { v5 as createNameUuid } from 'uuid';
@@ -85,12 +85,13 @@ async function releaseVideo(assetUri: string): Promise<void> {
   }
 }
 
-async function releaseAllVideos(): Promise<void> {
-  await deleteIfPresent(THUMBNAIL_DIRECTORY);
-  await deleteIfPresent(PICKED_VIDEO_DIRECTORY);
-  for (const uri of await NativeVideoLibrary.listPersistedUris()) {
-    await NativeVideoLibrary.releasePersistedUri(uri);
+async function listRetainedVideos(): Promise<string[]> {
+  if (Platform.OS !== 'ios') {
+    return NativeVideoLibrary.listPersistedUris();
   }
+  return (await exists(PICKED_VIDEO_DIRECTORY))
+    ? readdir(PICKED_VIDEO_DIRECTORY)
+    : [];
 }
 
 function throwLibraryError(error: unknown): never {
@@ -116,5 +117,7 @@ export const nativeVideoLibrary: VideoLibrary = {
     createThumbnail(assetUri, positionMs).catch(throwLibraryError),
   saveVideo: fileUri => saveVideo(fileUri).catch(throwLibraryError),
   releaseVideo: assetUri => releaseVideo(assetUri).catch(throwLibraryError),
-  releaseAllVideos: () => releaseAllVideos().catch(throwLibraryError),
+  listRetainedVideos: () => listRetainedVideos().catch(throwLibraryError),
+  deleteThumbnails: () =>
+    deleteIfPresent(THUMBNAIL_DIRECTORY).catch(throwLibraryError),
 };

@@ -86,11 +86,12 @@ export class MarkRecorder {
   /** Stores any failed taps, then ends the session. Rejects when either fails. */
   readonly endSession = async (sessionId: string): Promise<void> => {
     await this.retryFailedTaps();
+    // The read queues behind the taps that are still being written.
+    const settings = await this.services.database.read(readSettings);
+    this.isHapticsEnabled = settings.haptics;
     if (this.failedTaps.some(tap => tap.sessionId === sessionId)) {
       throw new Error(`Session ${sessionId} has taps that could not be stored`);
     }
-    const settings = await this.services.database.read(readSettings);
-    this.isHapticsEnabled = settings.haptics;
     await endSession(this.services, sessionId);
     this.playHaptic('sessionEnd');
   };

@@ -18,7 +18,6 @@ import {
   getContinuationId,
   readSessionStatus,
 } from '../sessions/sessionStatus';
-import { allDataTombstoneKey } from '../sessions/tombstones';
 import {
   addSession,
   endSupersededRecordings,
@@ -27,15 +26,13 @@ import {
 import type { Transaction } from '../storage/Transaction';
 import { listTags, readTagIdResolver } from '../tags/store';
 import type { Clock } from '../utils/Clock';
+import { admitMessages, precedesDeletion } from '../watch/admitMessages';
+import { updateClockLag } from '../watch/clockLag';
 import type { WatchMessage } from '../watch/protocol';
-import { addReceipt, hasReceipt } from '../watch/receiptStore';
+import { hasReceipt } from '../watch/receiptStore';
 import { extendSessionStart, storeMarks } from './sessionSpan';
 
 type MessageOf<Type> = Extract<WatchMessage, { type: Type }>;
-
-function isBefore(timestamp: string, otherTimestamp: string): boolean {
-  return Date.parse(timestamp) < Date.parse(otherTimestamp);
-}
 
 /** Applies one batch of watch messages within a transaction. */
 export class WatchIngestion {
@@ -51,10 +48,13 @@ export class WatchIngestion {
   ) {}
 
   async applyMessages(messages: WatchMessage[]): Promise<void> {
-    const newMessages = await this.selectNewMessages(messages);
-    if (newMessages.length === 0) {
+    const nowMs = this.clock.getTimeMs();
+    const newMessages = await admitMessages(this.transaction, messages, nowMs);
+    const latestMessage = newMessages.at(-1);
+    if (latestMessage === undefined) {
       return;
     }
+    await updateClockLag(this.transaction, latestMessage, nowMs);
     const starts = newMessages.filter(
       message => message.type === 'sessionStart',
     );
@@ -67,24 +67,7 @@ export class WatchIngestion {
     for (const message of ends) {
       await this.applyEnd(message);
     }
-    await endSupersededRecordings(this.transaction, this.clock.getTimeMs());
-  }
-
-  /** Returns, in time order, the messages that are neither resent nor older than a deletion of all data. */
-  private async selectNewMessages(
-    messages: WatchMessage[],
-  ): Promise<WatchMessage[]> {
-    const tombstone = await this.transaction.getValue(allDataTombstoneKey);
-    const newMessages: WatchMessage[] = [];
-    for (const message of messages) {
-      const isNew = await addReceipt(this.transaction, message);
-      if (isNew && !(tombstone && isBefore(message.ts, tombstone.deletedAt))) {
-        newMessages.push(message);
-      }
-    }
-    return newMessages.sort(
-      (first, second) => Date.parse(first.ts) - Date.parse(second.ts),
-    );
+    await endSupersededRecordings(this.transaction, nowMs);
   }
 
   /** Creates a session that starts at `message`. An earlier message later moves its start back. */
@@ -188,9 +171,12 @@ export class WatchIngestion {
     if (mergedInto !== null) {
       return this.findMarkTarget(message, mergedInto);
     }
-    if (deletedAt !== null && isBefore(message.ts, deletedAt)) {
+    if (
+      deletedAt !== null &&
+      precedesDeletion(message, deletedAt, this.clock.getTimeMs())
+    ) {
       // A session that can be restored keeps the mark, so that Undo loses nothing.
-      if (record === null || this.hasRoom(record)) {
+      if (record === null || this.hasCapacity(record)) {
         return record;
       }
     }
@@ -203,13 +189,13 @@ export class WatchIngestion {
     );
     const isInContinuation =
       isLiveRecord(continuation) &&
-      !isBefore(message.ts, continuation.session.startedAt);
-    return this.hasRoom(record) && !isInContinuation
+      Date.parse(message.ts) >= Date.parse(continuation.session.startedAt);
+    return this.hasCapacity(record) && !isInContinuation
       ? record
       : this.findMarkTarget(message, continuationId, record.session);
   }
 
-  private hasRoom(record: SessionRecord): boolean {
+  private hasCapacity(record: SessionRecord): boolean {
     const batchCount =
       this.batchBySessionId.get(record.session.id)?.marks.length ?? 0;
     return record.summary.markCount + batchCount < MAX_MARKS_PER_SESSION;

@@ -1,12 +1,23 @@
+import { EXPORT_DIRECTORY } from '../exports/fileNames';
+import { REEL_DIRECTORY } from '../reels/model';
 import type { Services } from '../services/Services';
-import { formatTimestamp } from '../sessions/rules';
 import { allDataTombstoneKey } from '../sessions/tombstones';
 import { parseKeyName, type KeyKind } from '../storage/keyNames';
 import { seedStarterTags } from '../tags/store';
-import { EXPORT_DIRECTORY, REEL_DIRECTORY } from './fileDirectories';
+import type { VideoLibrary } from '../videos/VideoLibrary';
+import { estimateWatchTime } from '../watch/clockLag';
 
 /** Receipts hold only ids, and keep a resent watch message from bringing data back. */
 const RETAINED_KEY_KINDS: KeyKind[] = ['formatVersion', 'watchReceipts'];
+
+export async function releaseAllVideos(
+  videoLibrary: VideoLibrary,
+): Promise<void> {
+  for (const assetUri of await videoLibrary.listRetainedVideos()) {
+    await videoLibrary.releaseVideo(assetUri);
+  }
+  await videoLibrary.deleteThumbnails();
+}
 
 /** Returns the app to its first launch. Videos in the photo library stay. */
 export async function deleteAllData({
@@ -19,15 +30,16 @@ export async function deleteAllData({
   Services,
   'database' | 'clock' | 'reelRenderer' | 'videoLibrary' | 'fileStore'
 >): Promise<void> {
-  const deletedAt = formatTimestamp(clock.getTimeMs());
+  const nowMs = clock.getTimeMs();
   reelRenderer.cancelRender();
 
   const deletion = database.write(async transaction => {
     // The files go first. After an interruption the records are still there to delete again.
     await fileStore.deletePath(REEL_DIRECTORY);
     await fileStore.deletePath(EXPORT_DIRECTORY);
-    await videoLibrary.releaseAllVideos();
+    await releaseAllVideos(videoLibrary);
 
+    const deletedAt = await estimateWatchTime(transaction, nowMs);
     for (const keyName of await transaction.listKeyNames('')) {
       if (!RETAINED_KEY_KINDS.includes(parseKeyName(keyName).kind)) {
         transaction.removeKey(keyName);

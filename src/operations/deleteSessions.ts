@@ -1,8 +1,6 @@
-import { getReelDirectory } from '../reels/model';
-import { deleteReel, listReels, listUnfinishedReels } from '../reels/store';
+import { listReels, listUnfinishedReels } from '../reels/store';
 import type { Services } from '../services/Services';
 import { SessionError } from '../sessions/model';
-import { formatTimestamp } from '../sessions/rules';
 import { getSessionKey, readLiveRecords } from '../sessions/SessionRecord';
 import { deletedSessionIdsKey } from '../sessions/tombstones';
 import {
@@ -10,14 +8,9 @@ import {
   replaceWithTombstone,
   updateRecords,
 } from '../sessions/writes';
-import { keyNames } from '../storage/keyNames';
-import type { Unsubscribe } from '../utils/Unsubscribe';
-import { deleteVideo, listAllVideos, listVideos } from '../videos/store';
-
-/** Time from the last deletion to the purge. It outlasts the offer to undo. */
-export const PURGE_DELAY_MS = 30_000;
-
-type PurgeServices = Pick<Services, 'database' | 'videoLibrary' | 'fileStore'>;
+import { estimateWatchTime } from '../watch/clockLag';
+import { deleteReels } from './reelDrafts';
+import { releaseUnusedAssets } from './videoOperations';
 
 /** Hides sessions and cancels their export. `restoreSessions` undoes it until they are purged. */
 export async function deleteSessions(
@@ -34,7 +27,7 @@ export async function deleteSessions(
     const records = await readLiveRecords(transaction, [
       ...new Set(sessionIds),
     ]);
-    const deletedAt = formatTimestamp(nowMs);
+    const deletedAt = await estimateWatchTime(transaction, nowMs);
     await updateRecords(
       transaction,
       records.map(record => ({ ...record, deletedAt })),
@@ -89,34 +82,21 @@ export function restoreSessions(
  * Replaces every deleted session with a tombstone, and removes its marks, videos and reels.
  * The files go before the commit, so an interrupted purge finds its work again.
  */
-export function purgeDeletedSessions({
-  database,
-  videoLibrary,
-  fileStore,
-}: PurgeServices): Promise<void> {
-  return database.write(async transaction => {
+export async function purgeDeletedSessions(
+  services: Pick<Services, 'database' | 'videoLibrary' | 'fileStore'>,
+): Promise<void> {
+  const assetUris: string[] = [];
+  await services.database.write(async transaction => {
     const sessionIds = await transaction.getValue(deletedSessionIdsKey);
     if (sessionIds.length === 0) {
       return;
     }
-    const releasedUris = new Set<string>();
     for (const sessionId of sessionIds) {
-      for (const reel of await listReels(transaction, sessionId)) {
-        await fileStore.deletePath(getReelDirectory(reel.id));
-        await deleteReel(transaction, reel.id);
-      }
-      for (const video of await listVideos(transaction, sessionId)) {
-        releasedUris.add(video.assetUri);
-        await deleteVideo(transaction, video.id);
-      }
+      const reels = await listReels(transaction, sessionId);
+      assetUris.push(
+        ...(await deleteReels(services, transaction, sessionId, reels)),
+      );
     }
-    for (const remainingVideo of await listAllVideos(transaction)) {
-      releasedUris.delete(remainingVideo.assetUri);
-    }
-    for (const assetUri of releasedUris) {
-      await videoLibrary.releaseVideo(assetUri);
-    }
-
     for (const record of await transaction.getValues(
       sessionIds.map(getSessionKey),
     )) {
@@ -128,22 +108,7 @@ export function purgeDeletedSessions({
     }
     transaction.removeKey(deletedSessionIdsKey.name);
   });
-}
-
-/** Purges PURGE_DELAY_MS after the last deletion, for as long as the subscription lasts. */
-export function startPurgeSchedule(services: PurgeServices): Unsubscribe {
-  let purgeTimeout: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = services.database.onChange(changedKeyNames => {
-    if (changedKeyNames.includes(keyNames.deletedSessionIds)) {
-      clearTimeout(purgeTimeout);
-      purgeTimeout = setTimeout(() => {
-        // The next deletion or launch repeats a purge that fails.
-        purgeDeletedSessions(services).catch(() => undefined);
-      }, PURGE_DELAY_MS);
-    }
-  });
-  return () => {
-    clearTimeout(purgeTimeout);
-    unsubscribe();
-  };
+  if (assetUris.length > 0) {
+    await releaseUnusedAssets(services, assetUris);
+  }
 }

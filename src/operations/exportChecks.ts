@@ -22,16 +22,23 @@ export async function checkSourceVideos(
   return fileNames.length > 0 ? { code: 'sourceMissing', fileNames } : null;
 }
 
-/** Each file takes its size once in the app and once in the photo library. */
+/**
+ * A file that is not in `renderedPaths` takes its size twice: in the app, and in the encoder's
+ * temporary files or the photo library. A rendered one takes it once more until it is saved.
+ */
 export async function checkFreeSpace(
   { fileStore }: Pick<Services, 'fileStore'>,
-  unrendered: PlannedOutput[],
-  unsaved: PlannedOutput[],
+  plannedOutputs: PlannedOutput[],
+  renderedPaths: string[],
 ): Promise<ExportFailure | null> {
-  const estimatedBytes = [...unrendered, ...unsaved].reduce(
-    (totalBytes, { file }) => totalBytes + file.sizeBytes,
-    0,
-  );
+  let estimatedBytes = 0;
+  for (const { file, output } of plannedOutputs) {
+    if (!renderedPaths.includes(output.path)) {
+      estimatedBytes += 2 * file.sizeBytes;
+    } else if (!output.isSaved) {
+      estimatedBytes += file.sizeBytes;
+    }
+  }
   const requiredBytes = Math.ceil(estimatedBytes * SIZE_SAFETY_FACTOR);
   const freeBytes = await fileStore.getFreeSpaceBytes();
   return freeBytes < requiredBytes

@@ -37,9 +37,9 @@ function createFailedOutcome(failure: ExportFailure): ExportOutcome {
   return { state: 'failed', failure };
 }
 
-/** One attempt at exporting a reel. Every write stores all of its progress, so a later one makes up for one that failed. */
+/** One attempt at exporting a reel. Every write stores all of its progress, so a later write replaces one that failed. */
 class ExportAttempt {
-  private readonly planned: PlannedOutput[];
+  private readonly plannedOutputs: PlannedOutput[];
   private outputs: ReelOutput[];
   private renderedPaths: string[] = [];
 
@@ -48,9 +48,9 @@ class ExportAttempt {
     private readonly source: ReelSource,
     private readonly signal?: AbortSignal,
   ) {
-    this.planned = planOutputs(source);
-    this.outputs = this.planned.map(({ output }) => output);
-    if (this.planned.length === 0) {
+    this.plannedOutputs = planOutputs(source);
+    this.outputs = this.plannedOutputs.map(({ output }) => output);
+    if (this.plannedOutputs.length === 0) {
       throw new RangeError(`Reel ${source.reel.id} has no included clip`);
     }
   }
@@ -91,14 +91,17 @@ class ExportAttempt {
 
   private async produceFiles(): Promise<ExportOutcome> {
     const { reel, videos } = this.source;
-    const unrendered = this.planned.filter(
+    const unrenderedOutputs = this.plannedOutputs.filter(
       ({ output }) => !this.renderedPaths.includes(output.path),
     );
-    const unsaved = this.planned.filter(({ output }) => !output.isSaved);
-    const clips = unrendered.flatMap(({ file }) => file.clips);
+    const clips = unrenderedOutputs.flatMap(({ file }) => file.clips);
     const failure =
       (await checkSourceVideos(this.services, listClipVideos(clips, videos))) ??
-      (await checkFreeSpace(this.services, unrendered, unsaved));
+      (await checkFreeSpace(
+        this.services,
+        this.plannedOutputs,
+        this.renderedPaths,
+      ));
     if (failure) {
       return createFailedOutcome(failure);
     }
@@ -116,7 +119,7 @@ class ExportAttempt {
       {
         videos,
         outputSettings: reel,
-        outputs: unrendered.map(({ output }) => output),
+        outputs: unrenderedOutputs.map(({ output }) => output),
         onFileRendered: async path => {
           this.renderedPaths = [...this.renderedPaths, path];
           // Stored before saving too, so that a kill during the save does not lose the file.

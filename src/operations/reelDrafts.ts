@@ -8,12 +8,13 @@ import {
   writeReel,
 } from '../reels/store';
 import type { Services } from '../services/Services';
+import { formatTimestamp } from '../sessions/rules';
 import { listMarks, readSession } from '../sessions/store';
 import { readSettings } from '../settings/store';
-import type { Reader } from '../storage/Transaction';
+import type { Reader, Transaction } from '../storage/Transaction';
 import { listTags } from '../tags/store';
 import type { VideoRef } from '../videos/model';
-import { listVideos } from '../videos/store';
+import { deleteVideo, listVideos } from '../videos/store';
 
 /**
  * Returns the session's unfinished reel, so that its edits are not abandoned. Without one, it
@@ -38,7 +39,7 @@ export function openReelDraft(
       id: services.idGenerator.createId(),
       sessionId,
       videoRefIds: videos.map(video => video.id),
-      createdAt: new Date(services.clock.getTimeMs()).toISOString(),
+      createdAt: formatTimestamp(services.clock.getTimeMs()),
       preSec,
       postSec,
     });
@@ -53,7 +54,7 @@ export function updateReelFields(
   reelId: string,
   fields: Partial<Reel>,
 ): Promise<Reel | null> {
-  const updatedAt = new Date(clock.getTimeMs()).toISOString();
+  const updatedAt = formatTimestamp(clock.getTimeMs());
   return database.write(transaction =>
     updateReel(transaction, reelId, reel => ({
       ...reel,
@@ -63,13 +64,42 @@ export function updateReelFields(
   );
 }
 
-/** Deletes a draft or a finished reel, and its files in the app. Copies in the photo library stay. */
-export async function discardReel(
-  { database, fileStore }: Pick<Services, 'database' | 'fileStore'>,
+/**
+ * Deletes `reels`, their files, and the session's videos that no remaining reel uses.
+ * Resolves to the `assetUri` of those videos, which the caller releases after the commit.
+ */
+export async function deleteReels(
+  { fileStore }: Pick<Services, 'fileStore'>,
+  transaction: Transaction,
+  sessionId: string,
+  reels: Reel[],
+): Promise<string[]> {
+  for (const { id } of reels) {
+    // The files go before the commit, so an interruption leaves none without a record.
+    await fileStore.deletePath(getReelDirectory(id));
+    await deleteReel(transaction, id);
+  }
+  const remainingReels = await listReels(transaction, sessionId);
+  const usedIds = new Set(remainingReels.flatMap(reel => reel.videoRefIds));
+  const videos = await listVideos(transaction, sessionId);
+  const unusedVideos = videos.filter(({ id }) => !usedIds.has(id));
+  for (const { id } of unusedVideos) {
+    await deleteVideo(transaction, id);
+  }
+  return unusedVideos.map(video => video.assetUri);
+}
+
+/** Runs `deleteReels` for one draft or finished reel. Copies in the photo library stay. */
+export function discardReel(
+  services: Pick<Services, 'database' | 'fileStore'>,
   reelId: string,
-): Promise<void> {
-  await database.write(transaction => deleteReel(transaction, reelId));
-  await fileStore.deletePath(getReelDirectory(reelId));
+): Promise<string[]> {
+  return services.database.write(async transaction => {
+    const reel = await readReel(transaction, reelId);
+    return reel
+      ? deleteReels(services, transaction, reel.sessionId, [reel])
+      : [];
+  });
 }
 
 export function selectReelVideos(

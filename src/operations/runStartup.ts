@@ -1,7 +1,7 @@
+import { EXPORT_DIRECTORY } from '../exports/fileNames';
 import type { Services } from '../services/Services';
 import { seedStarterTags } from '../tags/store';
 import { purgeDeletedSessions } from './deleteSessions';
-import { EXPORT_DIRECTORY } from './fileDirectories';
 import { recoverInterruptedExports } from './recoverInterruptedExports';
 
 /**

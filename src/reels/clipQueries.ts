@@ -6,7 +6,10 @@ export function getClipDurationMs(clip: Clip): number {
   return clip.outMs - clip.inMs;
 }
 
-export function getClipVideo(clip: Clip, videos: VideoRef[]): VideoRef {
+export function getClipVideo(
+  clip: Pick<Clip, 'videoRefId'>,
+  videos: VideoRef[],
+): VideoRef {
   const video = videos.find(({ id }) => id === clip.videoRefId);
   if (video === undefined) {
     throw new Error(`videos lacks videoRefId ${clip.videoRefId}`);
@@ -42,8 +45,8 @@ export function computeOverlapMs(
     return 0;
   }
   const shorterMs = Math.min(
-    clip.outMs - clip.inMs,
-    nextClip.outMs - nextClip.inMs,
+    getClipDurationMs(clip),
+    getClipDurationMs(nextClip),
   );
   return Math.min(transition.durationMs, Math.floor(shorterMs / 2));
 }

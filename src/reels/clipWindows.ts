@@ -31,6 +31,24 @@ export interface ClipWindow extends ClipMark {
   edit: MarkEdit;
 }
 
+/** The part of a session that a video shows. */
+export interface VideoSpan {
+  id: string;
+  /** The session offset of the video's first frame. */
+  offsetMs: number;
+  durationMs: number;
+}
+
+/** What decides the window of each mark, apart from the videos. */
+interface WindowSource extends Pick<ReelSource, 'marks' | 'tags'> {
+  reel: Pick<Reel, 'preSec' | 'postSec' | 'markEdits'>;
+}
+
+interface ClipWindows {
+  windows: ClipWindow[];
+  uncoveredMarks: Mark[];
+}
+
 const NO_EDIT: MarkEdit = {};
 
 /** Clamps a range to the video, then widens it evenly to MIN_CLIP_DURATION_MS if it is shorter. */
@@ -55,37 +73,42 @@ function countMarksBefore(marks: Mark[], offsetMs: number): number {
   return findPartitionIndex(marks, mark => mark.offsetMs < offsetMs);
 }
 
-/** Gives each mark a window in the video that holds most of it. A mark outside every video has none. */
-export function computeClipWindows({
-  reel,
-  session,
-  marks,
-  tags,
-  videos,
-}: ReelSource): { windows: ClipWindow[]; uncoveredMarks: Mark[] } {
+export function getVideoSpan(
+  video: VideoRef,
+  { startedAt }: Session,
+): VideoSpan {
+  return {
+    id: video.id,
+    offsetMs: computeAlignedStartMs(video, startedAt) - Date.parse(startedAt),
+    durationMs: video.durationMs,
+  };
+}
+
+/** Gives each mark a window in the span that holds most of it. A mark outside every span has none. */
+export function computeSpanWindows(
+  { reel, marks, tags }: WindowSource,
+  spans: VideoSpan[],
+): ClipWindows {
   const tagsById = new Map<string | null, Tag>(tags.map(tag => [tag.id, tag]));
-  const sessionStartMs = Date.parse(session.startedAt);
   const windowsByMarkIndex = marks.map((): ClipWindow | null => null);
 
-  for (const video of videos) {
-    const videoOffsetMs =
-      computeAlignedStartMs(video, session.startedAt) - sessionStartMs;
+  for (const span of spans) {
     const endIndex = countMarksBefore(
       marks,
-      videoOffsetMs + video.durationMs + 1,
+      span.offsetMs + span.durationMs + 1,
     );
-    const startIndex = countMarksBefore(marks, videoOffsetMs);
+    const startIndex = countMarksBefore(marks, span.offsetMs);
 
     marks.slice(startIndex, endIndex).forEach((mark, index) => {
       const markIndex = startIndex + index;
-      const positionMs = mark.offsetMs - videoOffsetMs;
+      const positionMs = mark.offsetMs - span.offsetMs;
       const tag = tagsById.get(mark.tagId);
       const edit = reel.markEdits[mark.id] ?? NO_EDIT;
       const { inMs, outMs } = clampRange(
         positionMs + (edit.inOffsetMs ?? -1000 * (tag?.preSec ?? reel.preSec)),
         positionMs +
           (edit.outOffsetMs ?? 1000 * (tag?.postSec ?? reel.postSec)),
-        video.durationMs,
+        span.durationMs,
       );
       const previous = windowsByMarkIndex[markIndex];
       if (!previous || outMs - inMs > previous.outMs - previous.inMs) {
@@ -96,8 +119,8 @@ export function computeClipWindows({
           inMs,
           outMs,
           markIndex,
-          sessionInMs: videoOffsetMs + inMs,
-          videoRefId: video.id,
+          sessionInMs: span.offsetMs + inMs,
+          videoRefId: span.id,
           edit,
         };
       }
@@ -107,4 +130,11 @@ export function computeClipWindows({
     windows: windowsByMarkIndex.filter(clipWindow => clipWindow !== null),
     uncoveredMarks: marks.filter((_, index) => !windowsByMarkIndex[index]),
   };
+}
+
+export function computeClipWindows(source: ReelSource): ClipWindows {
+  return computeSpanWindows(
+    source,
+    source.videos.map(video => getVideoSpan(video, source.session)),
+  );
 }

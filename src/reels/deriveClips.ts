@@ -18,7 +18,8 @@ export interface DerivedClips {
 }
 
 /** Windows that overlap or touch, and the range that they span. */
-interface WindowGroup {
+export interface WindowGroup {
+  videoRefId: string;
   windows: [ClipWindow, ...ClipWindow[]];
   inMs: number;
   outMs: number;
@@ -29,7 +30,7 @@ function isIncluded({ edit }: ClipWindow): boolean {
 }
 
 /** Merges within one video, and never an included window with an excluded one. Returns chronological order. */
-function mergeWindows(windows: ClipWindow[]): WindowGroup[] {
+export function mergeWindows(windows: ClipWindow[]): WindowGroup[] {
   const groups: WindowGroup[] = [];
   const latestIncludedGroups = new Map<string, WindowGroup>();
   const latestExcludedGroups = new Map<string, WindowGroup>();
@@ -48,7 +49,12 @@ function mergeWindows(windows: ClipWindow[]): WindowGroup[] {
       group.windows.push(clipWindow);
       group.outMs = Math.max(group.outMs, outMs);
     } else {
-      const newGroup: WindowGroup = { windows: [clipWindow], inMs, outMs };
+      const newGroup: WindowGroup = {
+        videoRefId,
+        windows: [clipWindow],
+        inMs,
+        outMs,
+      };
       groups.push(newGroup);
       latestGroups.set(videoRefId, newGroup);
     }

@@ -118,7 +118,8 @@ export function planOutputs(source: ReelSource): PlannedOutput[] {
 
   return matches.map(({ file, contentHash, finishedOutput }) => {
     if (finishedOutput) {
-      return { file, output: finishedOutput };
+      // The poster names an assetUri, which changes when its video is picked again.
+      return { file, output: { ...finishedOutput, poster: file.poster } };
     }
     const { tagId, clipCount, durationMs, poster } = file;
     const nameParts = getNameParts(source, tagId);

@@ -26,7 +26,7 @@ export type TargetDurationSec = (typeof TARGET_DURATIONS_SEC)[number];
 /** Trims and clip windows are never shorter, unless the video is. */
 export const MIN_CLIP_DURATION_MS = 1000;
 
-/** Position of a crop within the room that it has on each axis: 0 is left or top, 1 is right or bottom. */
+/** Position of a crop within its range of movement on each axis: 0 is left or top, 1 is right or bottom. */
 const cropPositionSchema = z.object({
   x: z.number().min(0).max(1),
   y: z.number().min(0).max(1),
@@ -151,9 +151,12 @@ export interface Clip {
   cropPosition: CropPosition;
 }
 
+/** The FileStore directory with one subdirectory per reel. */
+export const REEL_DIRECTORY = 'reels';
+
 /** Returns the FileStore directory that holds all of a reel's files. */
 export function getReelDirectory(reelId: string): string {
-  return `reels/${reelId}`;
+  return `${REEL_DIRECTORY}/${reelId}`;
 }
 
 /** Returns an unedited draft at step 2. */

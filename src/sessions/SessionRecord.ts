@@ -9,7 +9,7 @@ const sessionRecordSchema = z.object({
   session: sessionSchema,
   summary: markSummarySchema,
   pageCount: z.int().nonnegative(),
-  /** Set from a deletion until it is undone or the session is purged. */
+  /** On the watch's clock. Set from a deletion until it is undone or the session is purged. */
   deletedAt: z.iso.datetime().nullable(),
 });
 

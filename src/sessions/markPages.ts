@@ -10,7 +10,7 @@ import { appendToSummary, EMPTY_MARK_SUMMARY } from './summary';
 // A session's pages hold its marks in time order. The functions that change them
 // return the updated record, which the caller writes in the same transaction.
 
-export const MARKS_PER_PAGE = 50;
+const MARKS_PER_PAGE = 50;
 
 type MarkPage = readonly Mark[];
 

@@ -7,6 +7,7 @@ import {
   type RecordKey,
 } from '../storage/RecordKey';
 
+/** `deletedAt` is on the watch's clock, because it is compared with tap times. */
 const deletionSchema = z.object({ deletedAt: z.iso.datetime() });
 const sessionTombstoneSchema = z.union([
   deletionSchema,

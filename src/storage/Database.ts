@@ -13,7 +13,7 @@ import {
   type Transaction,
 } from './Transaction';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export interface StorageProblems {
   /** The data was written by a newer version of the app, so every write is refused. */

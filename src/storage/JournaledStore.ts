@@ -1,3 +1,4 @@
+import { getUtf8ByteCount } from '../utils/getUtf8ByteCount';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { keyNames } from './keyNames';
 import {
@@ -13,13 +14,10 @@ export type TextChanges = Map<string, string | null>;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 const JOURNAL_CHUNK_LENGTH = 250_000;
 
-// Hermes provides this global but React Native declares no type for it.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
-
 function assertValueSize(keyName: string, text: string): void {
   if (
     text.length * MAX_BYTES_PER_CODE_UNIT > MAX_VALUE_SIZE_BYTES &&
-    new TextEncoder().encode(text).length > MAX_VALUE_SIZE_BYTES
+    getUtf8ByteCount(text) > MAX_VALUE_SIZE_BYTES
   ) {
     throw new StorageError(
       'valueTooLarge',

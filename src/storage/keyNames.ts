@@ -18,6 +18,7 @@ export const keyNames = {
     `sessionTombstone/${sessionId}`,
   deletedSessionIds: 'deletedSessionIds',
   allDataTombstone: 'allDataTombstone',
+  watchClockLag: 'watchClockLag',
   watchReceipts: (sessionId: string, bucket: string): string =>
     `watchReceipts/${sessionId}/${bucket}`,
 

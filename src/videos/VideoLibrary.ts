@@ -38,6 +38,8 @@ export interface VideoLibrary {
   saveVideo(fileUri: string): Promise<void>;
   /** Gives up the app's copy or permission. Idempotent. Never deletes from the photo library. */
   releaseVideo(assetUri: string): Promise<void>;
-  /** Releases every picked video and deletes the cached thumbnails. */
-  releaseAllVideos(): Promise<void>;
+  /** Returns the `assetUri` of every video that was picked and not yet released. */
+  listRetainedVideos(): Promise<string[]>;
+  /** Deletes every cached thumbnail, including those of videos that are no longer retained. */
+  deleteThumbnails(): Promise<void>;
 }

@@ -8,7 +8,6 @@ export const {
   readChild: readVideo,
   listChildren: listVideos,
   writeChild: writeVideo,
-  updateChild: updateVideo,
   deleteChild: deleteVideo,
 } = createSessionChildStore({
   schema: videoRefSchema,

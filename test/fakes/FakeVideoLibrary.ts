@@ -97,10 +97,16 @@ export class FakeVideoLibrary implements VideoLibrary {
     return Promise.resolve();
   }
 
-  async releaseAllVideos(): Promise<void> {
-    for (const assetUri of this.fileByAssetUri.keys()) {
-      await this.releaseVideo(assetUri);
-    }
+  listRetainedVideos(): Promise<string[]> {
+    return Promise.resolve(
+      [...this.fileByAssetUri.keys()].filter(
+        assetUri => !this.releasedAssetUris.includes(assetUri),
+      ),
+    );
+  }
+
+  deleteThumbnails(): Promise<void> {
+    return Promise.resolve();
   }
 
   private storeFile({

@@ -60,8 +60,10 @@ export class MarkLedger {
     return () => setDeleted(false);
   }
 
-  addDeletionOfAllData(): void {
-    this.markById.forEach(mark => (mark.isDeleted = true));
+  /** A mark that is visible nowhere yet may be kept, when a clock lag could explain its tap time. */
+  addDeletionOfAllData(visibleMarks: Mark[]): void {
+    this.markById.forEach(mark => (mark.deletionCount += 1));
+    visibleMarks.forEach(({ id }) => this.updateMark(id, { isDeleted: true }));
   }
 
   /** Describes each way in which `storedMarks` differ from the account. */

@@ -151,8 +151,10 @@ export class SyncSimulation {
     deleteAll: async (): Promise<void> => {
       // A restart clears scheduled failures, so the deletion is certain to succeed.
       await this.restartPhone();
+      await waitForDatabase(this.services);
+      const visibleMarks = await readAllMarks(this.services);
       await deleteAllData(this.services);
-      this.ledger.addDeletionOfAllData();
+      this.ledger.addDeletionOfAllData(visibleMarks);
     },
   };
 

@@ -50,20 +50,31 @@ describe('ExportSheet', () => {
     expect(await exportText(services, 'TXT')).toBe('00:20\n00:50\n');
   });
 
-  it('ignores a second press while an export is in progress', async () => {
+  it('ignores a second press while the file is being written', async () => {
     const services = await createSeededServices(createMarksAt(20));
-    let dismissShareSheet = () => {};
-    services.shareSheet.shareFile.mockReturnValue(
-      new Promise(resolve => {
-        dismissShareSheet = resolve;
-      }),
-    );
+    let finishWrite = () => {};
+    const writeTextFile = jest
+      .spyOn(services.fileStore, 'writeTextFile')
+      .mockReturnValue(new Promise(resolve => (finishWrite = resolve)));
+    await renderSheet(services);
+    await pressButton('TXT');
+    await screen.findByRole('button', { name: 'TXT', busy: true });
+    await pressButton('CSV');
+    finishWrite();
+    await screen.findByRole('button', { name: 'TXT', busy: false });
+    expect(writeTextFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('exports again when the share sheet never reports its dismissal', async () => {
+    const services = await createSeededServices(createMarksAt(20));
+    services.shareSheet.shareFile.mockReturnValue(new Promise(() => {}));
     await renderSheet(services);
     await exportText(services, 'TXT');
-    await pressButton('CSV');
-    dismissShareSheet();
     await screen.findByRole('button', { name: 'TXT', busy: false });
-    expect(services.fileStore.textByPath.size).toBe(1);
+    await pressButton('CSV');
+    await waitFor(() =>
+      expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(2),
+    );
   });
 
   it('offers Retry after a failed write', async () => {
