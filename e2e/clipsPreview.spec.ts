@@ -30,17 +30,17 @@ async function recordFrames(
   return frames;
 }
 
-/** Returns the mean green level of the middle of the pitch in each frame. */
+/** Returns the mean green level of the middle of the pitch in each frame, over `widthRatio` of it from the left. */
 function measureGreenLevels(
   preview: Preview,
   frames: string[],
+  widthRatio = 1,
 ): Promise<number[]> {
-  return preview.phone
-    .getByTestId('preview-output')
-    .evaluate((output, images) => {
+  return preview.phone.getByTestId('preview-output').evaluate(
+    (output, request) => {
       const { x, y, width, height } = output.getBoundingClientRect();
       return Promise.all(
-        images.map(async image => {
+        request.frames.map(async image => {
           const blob = await (
             await fetch(`data:image/jpeg;base64,${image}`)
           ).blob();
@@ -48,7 +48,12 @@ function measureGreenLevels(
             '2d',
           ) as OffscreenCanvasRenderingContext2D;
           context.drawImage(await createImageBitmap(blob), -x, -y - height / 2);
-          const { data } = context.getImageData(0, 0, width, height / 4);
+          const { data } = context.getImageData(
+            0,
+            0,
+            width * request.widthRatio,
+            height / 4,
+          );
           const greenLevels = data.filter((_, index) => index % 4 === 1);
           return (
             greenLevels.reduce((sum, level) => sum + level, 0) /
@@ -56,7 +61,9 @@ function measureGreenLevels(
           );
         }),
       );
-    }, frames);
+    },
+    { frames, widthRatio },
+  );
 }
 
 function getPlayerPositionsSec(preview: Preview): Promise<number[]> {
@@ -79,6 +86,22 @@ async function playJoin(
   });
   expect(frames.length).toBeGreaterThan(5);
   return measureGreenLevels(preview, frames);
+}
+
+async function pauseInFirstJoin(
+  preview: Preview,
+  transitionName: string,
+): Promise<void> {
+  await openClipsStep(preview);
+  await preview.pressButton(/^Transition after Goal at 00:20/);
+  await chooseOption(preview, transitionName);
+  await preview.getButton('Play').waitFor();
+  await closeSheet(preview);
+  await seekToFirstJoin(preview);
+}
+
+async function captureFrame({ page }: Preview): Promise<string> {
+  return (await page.screenshot({ type: 'jpeg' })).toString('base64');
 }
 
 for (const [clipLabel, incomingTrack, incomingStartSec] of [
@@ -110,20 +133,34 @@ for (const [clipLabel, incomingTrack, incomingStartSec] of [
 test('the playhead in the middle of a fade shows its background', async ({
   preview,
 }) => {
-  await openClipsStep(preview);
-  await preview.pressButton(/^Transition after Goal at 00:20/);
-  await chooseOption(preview, 'Fade to white');
-  await preview.getButton('Play').waitFor();
-  await closeSheet(preview);
-
-  await seekToFirstJoin(preview);
+  await pauseInFirstJoin(preview, 'Fade to white');
 
   await expect(async () => {
-    const screenshot = await preview.page.screenshot({ type: 'jpeg' });
-    const [greenLevel] = await measureGreenLevels(preview, [
-      screenshot.toString('base64'),
-    ]);
+    const frames = [await captureFrame(preview)];
+    const [greenLevel] = await measureGreenLevels(preview, frames);
     expect(greenLevel).toBeGreaterThan(220);
+  }).toPass({ timeout: 20_000 });
+});
+
+test('a clip outside its transitions plays at full volume', async ({
+  preview,
+}) => {
+  await openClipsStep(preview);
+
+  await expect(
+    preview.phone.getByTestId('preview-output').locator('video').first(),
+  ).toHaveJSProperty('volume', 1);
+});
+
+test('the middle of a blur does not darken at its edge', async ({
+  preview,
+}) => {
+  await pauseInFirstJoin(preview, 'Blur');
+
+  await expect(async () => {
+    const frames = [await captureFrame(preview)];
+    const [edgeLevel] = await measureGreenLevels(preview, frames, 0.01);
+    expect(edgeLevel).toBeGreaterThan(MIN_GREEN_LEVEL);
   }).toPass({ timeout: 20_000 });
 });
 

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import fc from 'fast-check';
 import {
   configureReanimatedLogger,
@@ -5,6 +6,17 @@ import {
 } from 'react-native-reanimated';
 
 fc.configureGlobal({ seed: 20270110 });
+
+// The timer that evicts an unused thumbnail outlives its test, and must not keep Jest running.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => {
+    const timeout = setTimeout(callback, delayMs);
+    return delayMs > 0 ? timeout.unref() : timeout;
+  },
+  clearTimeout: timeout => clearTimeout(timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: interval => clearInterval(interval),
+});
 
 // @gorhom/bottom-sheet passes dependency arrays, for which Reanimated logs a warning.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   adjustSlider,
+  emitPlayerEvent,
   getPlayerProps,
   openClipsStep,
   pressControl,
@@ -45,6 +46,16 @@ describe('inclusion', () => {
     await pressButton('Include all');
     await pressButton('Continue');
     await expectText(/Step 5 of 5/);
+  });
+
+  it('does not render the other rows again when a clip is excluded', async () => {
+    await openClipsStep();
+    const getFirstRowProps = () =>
+      screen.getByRole('switch', { name: 'Include Goal at 00:20' }).props;
+    const propsBeforeEdit = getFirstRowProps();
+    await pressControl('switch', 'Include Save at 00:50');
+    await expectText('2 clips · 0:15');
+    expect(getFirstRowProps()).toBe(propsBeforeEdit);
   });
 
   it('lists the marks that no video covers', async () => {
@@ -93,6 +104,14 @@ describe('trimming', () => {
     await expectText('00:15–00:23 · 8.0 s');
   });
 
+  it('returns the player to the reel when an excluded clip is closed', async () => {
+    await openClipsStep();
+    await pressControl('switch', 'Include Save at 00:50');
+    await pressButton(/^Save at 00:50/);
+    await pressButton(/^Save at 00:50/);
+    expect(getPlayerProps()[0]).toMatchObject({ positionSec: 15 });
+  });
+
   it('changes the time before every mark', async () => {
     await openClipsStep();
     await pressButton('Timing');
@@ -108,6 +127,12 @@ describe('the reel', () => {
     await pressControl('radio', 'Cut');
     await pressButton('Apply to all');
     await expectText('3 clips · 0:24');
+  });
+
+  it('calls the preview of Blur approximate on a device that cannot blur', async () => {
+    await openClipsStep({ services: createTestServices({ BlurLayer: null }) });
+    await pressButton(/^Transition after Goal/);
+    await expectText(/preview of Blur is approximate/);
   });
 
   it('fits to a length, and undoes it', async () => {
@@ -150,16 +175,32 @@ describe('the reel', () => {
     await openClipsStep({ reel: { outputShape: '9:16', scaleMode: 'fit' } });
     expect(screen.queryByRole('slider', { name: 'Crop' })).toBeNull();
   });
+});
 
+describe('the preview', () => {
   it('mutes both players', async () => {
     await openClipsStep();
     await pressButton('Mute the reel');
     await screen.findByRole('button', { name: 'Turn the sound on' });
-    expect(getPlayerProps()).toMatchObject([{ muted: true }, { muted: true }]);
+    expect(getPlayerProps()).toMatchObject([
+      { muted: true, volume: 0 },
+      { muted: true, volume: 0 },
+    ]);
   });
-});
 
-describe('the preview', () => {
+  it('limits the buffer of both players', async () => {
+    await openClipsStep();
+    const player = { source: { bufferConfig: { maxBufferMs: 2000 } } };
+    expect(getPlayerProps()).toMatchObject([player, player]);
+  });
+
+  it('pauses when headphones are removed', async () => {
+    await openClipsStep();
+    await pressButton('Play');
+    await emitPlayerEvent('audioBecomingNoisy');
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
   it('steps to the next clip with a screen reader', async () => {
     await openClipsStep();
     await adjustSlider('Position in the reel', 'increment');
@@ -168,10 +209,7 @@ describe('the preview', () => {
 
   it('loads the videos again after a playback error', async () => {
     await openClipsStep();
-    await fireEvent(
-      screen.getAllByTestId('preview-video')[0] as never,
-      'error',
-    );
+    await emitPlayerEvent('error');
     await expectText('The preview could not play');
     await pressButton('Retry');
     expect(getPlayerProps()).toMatchObject([

@@ -1,6 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
-import FilterBlurLayer from '../components/FilterBlurLayer';
 import { createReelRenderer } from '../reels/createReelRenderer';
 import type { Services } from '../services/Services';
 import { createDatabase } from '../storage/Database';
@@ -13,7 +12,7 @@ import { nativeShareSheet } from './nativeShareSheet';
 import { nativeVideoEncoder } from './nativeVideoEncoder';
 import { nativeVideoLibrary } from './nativeVideoLibrary';
 import { nativeWatchLink } from './nativeWatchLink';
-import VisualEffectBlurLayer from './VisualEffectBlurLayer';
+import { selectBlurLayer } from './selectBlurLayer';
 
 export function createNativeServices(): Services {
   return {
@@ -32,6 +31,6 @@ export function createNativeServices(): Services {
     systemSettings: { openSettings: () => Linking.openSettings() },
     clock: systemClock,
     idGenerator: uuidGenerator,
-    BlurLayer: Platform.OS === 'ios' ? VisualEffectBlurLayer : FilterBlurLayer,
+    BlurLayer: selectBlurLayer(Platform),
   };
 }

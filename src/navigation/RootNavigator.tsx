@@ -47,7 +47,12 @@ export default function RootNavigator(): ReactElement {
             <Stack.Screen name="Tags" component={TagsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
-            <Stack.Screen name="ReelClips" component={ReelClipsScreen} />
+            <Stack.Screen
+              name="ReelClips"
+              component={ReelClipsScreen}
+              // From iOS 26 the back swipe starts anywhere, and would compete with trimming and cropping.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="ReelExport" component={ReelExportScreen} />
             <Stack.Screen name="ReelSession" component={ReelSessionScreen} />
             <Stack.Screen name="ReelVideo" component={ReelVideoScreen} />

@@ -4,6 +4,8 @@ import type { DerivedValue } from 'react-native-reanimated';
 export interface BlurLayerProps {
   /** Gaussian sigma in density-independent pixels. */
   blurRadius: DerivedValue<number>;
+  /** The size of the parent, in density-independent pixels. */
+  size: { width: number; height: number };
   children: ReactNode;
 }
 

@@ -24,5 +24,6 @@ export interface Services {
   systemSettings: SystemSettings;
   clock: Clock;
   idGenerator: IdGenerator;
-  BlurLayer: BlurLayer;
+  /** Null when the device cannot blur a view. Exports are blurred regardless. */
+  BlurLayer: BlurLayer | null;
 }

@@ -65,6 +65,8 @@ export const reelClips = {
     join: 'Transition after {{clip}}: {{name}}',
     applyToAll: 'Apply to all',
     appliedToAll: 'Used for all',
+    approximateBlur:
+      'On this phone the preview of Blur is approximate. The exported reel has the full effect.',
     names: {
       cut: 'Cut',
       crossfade: 'Crossfade',

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  useCallback,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import WizardFrame from '../../components/WizardFrame';
-import { computeReelDurationMs } from '../../reels/clipQueries';
 import type { ReelSource } from '../../reels/clipWindows';
-import { setReelStep } from '../../reels/edits';
+import type { Clip } from '../../reels/model';
 import { createStylesHook, spacing } from '../../theme';
-import { formatDuration } from '../../utils/formatOffset';
+import ClipsFrame from './ClipsFrame';
 import ClipList from './list/ClipList';
 import PreviewPanel from './PreviewPanel';
 import EditorSheets, { type SheetName } from './sheets/EditorSheets';
@@ -24,11 +24,9 @@ export default function ClipsStep({
 }: {
   source: ReelSource;
 }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const editor = useClipEditor(source);
-  const { reel, clips, includedClips, excessClipCount, preview } = editor;
+  const { editor, actions } = useClipEditor(source);
+  const { controller } = editor.preview;
   const problem = useEditorProblem(editor);
 
   const [joinMarkId, setJoinMarkId] = useState<string | null>(null);
@@ -38,93 +36,66 @@ export default function ClipsStep({
   // Fixed while a sheet is open, because the sheet slides off screen when its top inset changes.
   const [sheetTop, setSheetTop] = useState(0);
 
-  const openSheet = (name: SheetName) => {
-    preview.controller.showStill(null);
-    setSheetTop(playerBottom + spacing.xs);
-    setSheetName(name);
-  };
+  const openSheet = useCallback(
+    (name: SheetName) => {
+      controller.showStill(null);
+      setSheetTop(playerBottom + spacing.xs);
+      setSheetName(name);
+    },
+    [controller, playerBottom],
+  );
 
-  const continueToExport = () => {
-    editor.editReel(draft => setReelStep(draft, 5));
-    navigation.navigate('ReelExport', { reelId: reel.id });
-  };
+  const openJoin = useCallback(
+    (clip: Clip) => {
+      setJoinMarkId(clip.markId);
+      openSheet('transition');
+      cueJoin(controller, clip);
+    },
+    [controller, openSheet],
+  );
+
+  const renderContent = (bottomInset: number) => (
+    <>
+      <PreviewPanel
+        editor={editor}
+        problem={problem}
+        screenRef={screenRef}
+        onPlayerBottomChange={setPlayerBottom}
+      />
+      <View style={styles.fill}>
+        <ClipList
+          editor={editor}
+          actions={actions}
+          header={
+            editor.clips.length > 0 ? (
+              <Toolbar editor={editor} onOpenSheet={openSheet} />
+            ) : null
+          }
+          bottomInset={bottomInset}
+          onOpenJoin={openJoin}
+        />
+        {sheetName !== null && (
+          <Animated.View
+            entering={FadeIn.duration(150)}
+            style={styles.listScrim}
+          />
+        )}
+      </View>
+    </>
+  );
 
   return (
     <View ref={screenRef} collapsable={false} style={styles.fill}>
-      <WizardFrame
-        step={4}
-        headerActions={
-          <AppText
-            variant="caption"
-            color="onSurfaceVariant"
-            isTabular
-            aria-live="polite"
-            style={styles.total}
-          >
-            {t('reelClips.total', {
-              clips: t('common.clipCount', { count: includedClips.length }),
-              duration: formatDuration(computeReelDurationMs(clips)),
-            })}
-          </AppText>
-        }
-        footer={
-          <>
-            {reel.targetDurationSec !== null && excessClipCount > 0 && (
-              <AppText
-                variant="labelSmall"
-                color="warning"
-                isCentered
-                aria-live="polite"
-              >
-                {t('reelClips.length.excess', {
-                  count: excessClipCount,
-                  seconds: reel.targetDurationSec,
-                })}
-              </AppText>
-            )}
-            <Button
-              label={t('common.continue')}
-              disabled={problem !== null}
-              onPress={continueToExport}
-            />
-          </>
-        }
-      >
-        <PreviewPanel
-          editor={editor}
-          problem={problem}
-          screenRef={screenRef}
-          onPlayerBottomChange={setPlayerBottom}
-        />
-        <View style={styles.fill}>
-          <ClipList
-            editor={editor}
-            header={
-              clips.length > 0 ? (
-                <Toolbar editor={editor} onOpenSheet={openSheet} />
-              ) : null
-            }
-            onOpenJoin={clip => {
-              setJoinMarkId(clip.markId);
-              openSheet('transition');
-              cueJoin(preview.controller, clip);
-            }}
-          />
-          {sheetName !== null && (
-            <Animated.View
-              entering={FadeIn.duration(150)}
-              style={styles.listScrim}
-            />
-          )}
-        </View>
-        <EditorSheets
-          editor={editor}
-          sheetName={sheetName}
-          joinMarkId={joinMarkId}
-          visibleTopHeight={sheetTop}
-          onClose={() => setSheetName(null)}
-        />
-      </WizardFrame>
+      <ClipsFrame editor={editor} canContinue={problem === null}>
+        {renderContent}
+      </ClipsFrame>
+      <EditorSheets
+        editor={editor}
+        sheetName={sheetName}
+        joinMarkId={joinMarkId}
+        visibleTopHeight={sheetTop}
+        onClose={() => setSheetName(null)}
+      />
     </View>
   );
 }
@@ -132,7 +103,6 @@ export default function ClipsStep({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     fill: { flex: 1 },
-    total: { marginRight: 12 },
     // The sheets have no scrim of their own, and the same color as the cards behind them.
     listScrim: {
       position: 'absolute',

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import SourceFrame from '../../components/SourceFrame';
 import VideoThumbnail from '../../components/VideoThumbnail';
-import { getClipVideo } from '../../reels/clipQueries';
 import { setClipCropPosition } from '../../reels/edits';
 import type { CropPosition } from '../../reels/model';
 import { computeFraming } from '../../reels/outputFormat';
@@ -9,7 +9,6 @@ import type { RenderPlan } from '../../reels/RenderPlan';
 import { dragCrop, getCropAxis, moveCrop } from './cropGeometry';
 import CropHandles from './CropHandles';
 import type { Size } from './preview/sizes';
-import SourceFrame from './preview/SourceFrame';
 import { findMarkClipIndex } from './preview/timeline';
 import { usePreviewValue } from './preview/usePreview';
 import type { ClipEditor } from './useClipEditor';
@@ -31,7 +30,7 @@ export default function CropControl({
   outputSize,
   children,
 }: CropControlProps): ReactElement {
-  const { reel, clips, videos, preview } = editor;
+  const { reel, clips, preview } = editor;
   const [draggedPosition, setDraggedPosition] = useState<CropPosition | null>(
     null,
   );
@@ -45,7 +44,7 @@ export default function CropControl({
     ) ?? 0;
 
   const clip = markId ? clips[findMarkClipIndex(clips, markId)] : undefined;
-  const video = clip && getClipVideo(clip, videos);
+  const video = clip && editor.getVideo(clip);
   const framing =
     clip &&
     video &&

@@ -1,25 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import SourceFrame from '../../components/SourceFrame';
 import VideoThumbnail from '../../components/VideoThumbnail';
 import type { ExportFile } from '../../reels/exportFiles';
-import type { PlanClip } from '../../reels/RenderPlan';
 import { createStylesHook, radius, spacing } from '../../theme';
 import { WIDE_ASPECT_RATIO } from './ExportLayout';
-
-/** Positions the whole source frame so that its `sourceCrop` covers `contentRect`. */
-function getSourceStyle({ sourceCrop, contentRect }: PlanClip): ViewStyle {
-  const width = contentRect.width / sourceCrop.width;
-  const height = contentRect.height / sourceCrop.height;
-  return {
-    position: 'absolute',
-    left: `${100 * (contentRect.x - sourceCrop.x * width)}%`,
-    top: `${100 * (contentRect.y - sourceCrop.y * height)}%`,
-    width: `${100 * width}%`,
-    height: `${100 * height}%`,
-  };
-}
 
 /** A frame of `file` in the shape and crop of the export, with the file's format. */
 export default function FramedPoster({
@@ -44,7 +31,9 @@ export default function FramedPoster({
         ]}
       >
         {firstClip && (
-          <VideoThumbnail {...poster} style={getSourceStyle(firstClip)} />
+          <SourceFrame framing={firstClip}>
+            <VideoThumbnail {...poster} style={StyleSheet.absoluteFill} />
+          </SourceFrame>
         )}
       </View>
       <View style={styles.badge}>

@@ -7,6 +7,7 @@ import PlaybackPill from '../../components/PlaybackPill';
 import { useServices } from '../../context/ServicesContext';
 import type { ReelOutput } from '../../reels/model';
 import { spacing } from '../../theme';
+import { createPlayerSource } from '../../utils/createPlayerSource';
 import { formatDuration } from '../../utils/formatOffset';
 
 /** Plays an exported file. Give it a `key`, so that another file starts from its beginning. */
@@ -18,9 +19,9 @@ export default function OutputPlayer({
   const { t } = useTranslation();
   const { fileStore } = useServices();
   const playerRef = useRef<Player>(null);
-  const [videoSource] = useState(() => ({
-    uri: fileStore.getFileUri(output.path),
-  }));
+  const [videoSource] = useState(() =>
+    createPlayerSource(fileStore.getFileUri(output.path)),
+  );
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionSec, setPositionSec] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
@@ -49,6 +50,7 @@ export default function OutputPlayer({
         onProgress={({ currentTime }) =>
           setPositionSec(Math.floor(currentTime))
         }
+        onAudioBecomingNoisy={() => setIsPlaying(false)}
         onEnd={handleEnd}
         onError={() => setHasFailed(true)}
         style={StyleSheet.absoluteFill}

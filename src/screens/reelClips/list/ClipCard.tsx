@@ -7,28 +7,30 @@ import TagChip from '../../../components/TagChip';
 import Toggle from '../../../components/Toggle';
 import Touchable from '../../../components/Touchable';
 import VideoThumbnail from '../../../components/VideoThumbnail';
-import { getClipVideo } from '../../../reels/clipQueries';
 import { setClipIncluded } from '../../../reels/edits';
 import type { Clip } from '../../../reels/model';
 import { radius, spacing } from '../../../theme';
 import { formatOffset } from '../../../utils/formatOffset';
-import type { ClipEditor } from '../useClipEditor';
+import type { ClipActions } from '../useClipActions';
 import Trimmer from './Trimmer';
 import type { TimeRange } from './trimRanges';
 
-interface ClipCardProps {
-  editor: ClipEditor;
+export interface ClipCardProps {
+  actions: ClipActions;
   clip: Clip;
   isSelected: boolean;
-  onPress: () => void;
-  onHeightChange: (height: number) => void;
+  isTrimmed: boolean;
+  /** Receives null when the open card is closed. */
+  onSelect: (clip: Clip | null) => void;
+  onHeightChange: (clip: Clip, height: number) => void;
 }
 
 export default function ClipCard({
-  editor,
+  actions,
   clip,
   isSelected,
-  onPress,
+  isTrimmed,
+  onSelect,
   onHeightChange,
 }: ClipCardProps): ReactElement {
   const { t } = useTranslation();
@@ -37,8 +39,8 @@ export default function ClipCard({
     null,
   );
   const range = drag?.clip === clip ? drag.range : clip;
-  const video = getClipVideo(clip, editor.videos);
-  const label = editor.getClipLabel(clip);
+  const video = actions.getVideo(clip);
+  const label = actions.getClipLabel(clip);
   const rangeText = t('reelClips.clip.range', {
     start: formatOffset(range.inMs),
     end: formatOffset(range.outMs),
@@ -48,7 +50,7 @@ export default function ClipCard({
   return (
     <Card
       isSelected={isSelected}
-      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      onLayout={event => onHeightChange(clip, event.nativeEvent.layout.height)}
       style={styles.card}
     >
       <View style={styles.row}>
@@ -56,17 +58,19 @@ export default function ClipCard({
           aria-label={`${label}, ${rangeText}`}
           aria-expanded={isSelected}
           accessibilityHint={t('reelClips.clip.trimHint')}
-          onPress={onPress}
+          onPress={() => onSelect(isSelected ? null : clip)}
           style={styles.summary}
         >
+          {/* The key keeps a recycled card from showing its previous clip's frame. */}
           <VideoThumbnail
+            key={clip.id}
             assetUri={video.assetUri}
             positionMs={clip.marks[0].positionMs}
             style={[styles.thumbnail, !clip.included && styles.excluded]}
           />
           <View style={styles.text}>
             <View style={styles.tagRow}>
-              <TagChip tag={editor.getTag(clip.tagId)} />
+              <TagChip tag={actions.getTag(clip.tagId)} />
               {clip.marks.length > 1 && (
                 <AppText
                   variant="labelSmall"
@@ -93,15 +97,16 @@ export default function ClipCard({
           label={t('reelClips.clip.include', { clip: label })}
           isOn={clip.included}
           onChange={isOn =>
-            editor.editReel(reel => setClipIncluded(reel, clip, isOn))
+            actions.editReel(reel => setClipIncluded(reel, clip, isOn))
           }
         />
       </View>
       {isSelected && (
         <Trimmer
-          editor={editor}
+          actions={actions}
           clip={clip}
           video={video}
+          isTrimmed={isTrimmed}
           range={range}
           onRangeChange={draggedRange => setDrag({ clip, range: draggedRange })}
         />

@@ -1,72 +1,50 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import type { Clip } from '../../../reels/model';
+import { useMemo, useRef, type ReactElement } from 'react';
+import type { Clip, Reel } from '../../../reels/model';
 import { spacing } from '../../../theme';
-import { clamp } from '../../../utils/clamp';
 import { findMarkClipIndex } from '../preview/timeline';
+import type { ClipActions } from '../useClipActions';
 import type { ClipEditor } from '../useClipEditor';
-import ClipCard from './ClipCard';
-import JoinButton from './JoinButton';
-import { buildListItems, type ListItem } from './listItems';
+import ClipRow from './ClipRow';
+import { buildListItems, KEEP_SCROLL_OFFSET, type ListItem } from './listItems';
 import { UncoveredHeader, UncoveredMarkRow } from './UncoveredRows';
-
-// Otherwise the list scrolls after its first visible clip when that clip is moved.
-const KEEP_SCROLL_OFFSET = { disabled: true };
+import { useClipSelection } from './useClipSelection';
 
 interface ClipListProps {
   editor: ClipEditor;
+  actions: ClipActions;
   header: ReactElement | null;
+  /** The height of the safe area that the list extends under. */
+  bottomInset: number;
   onOpenJoin: (clip: Clip) => void;
 }
 
+function isClipTrimmed({ markEdits }: Reel, clip: Clip): boolean {
+  return clip.marks.some(({ markId }) => {
+    const edit = markEdits[markId];
+    return (edit?.inOffsetMs ?? edit?.outOffsetMs) !== undefined;
+  });
+}
+
 export default function ClipList({
-  editor,
+  editor: { reel, clips, uncoveredMarks },
+  actions,
   header,
+  bottomInset,
   onOpenJoin,
 }: ClipListProps): ReactElement {
-  const { clips, uncoveredMarks } = editor;
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  // A mark identifies the open clip, whose own id changes when it merges with an earlier clip.
-  const [selectedMarkId, setSelectedMarkId] = useState<string | null>(null);
-  const unrevealedIndexRef = useRef<number | null>(null);
-  const isMotionReduced = useReducedMotion();
+  const { selectedMarkId, selectClip, revealClip } = useClipSelection(
+    actions,
+    listRef,
+    bottomInset,
+  );
   const items = useMemo(
     () => buildListItems(clips, uncoveredMarks),
     [clips, uncoveredMarks],
   );
   const selectedIndex =
     selectedMarkId === null ? -1 : findMarkClipIndex(clips, selectedMarkId);
-
-  const selectClip = (clip: Clip, index: number) => {
-    setSelectedMarkId(clip.markId);
-    unrevealedIndexRef.current = index;
-    if (clip.included) {
-      editor.preview.controller.seekToPosition({
-        markId: clip.markId,
-        positionMs: clip.inMs,
-      });
-    } else {
-      editor.showClipFrame(clip, clip.marks[0].positionMs);
-    }
-  };
-
-  // Scrolls just far enough to show the trim controls, once the opened card has its height.
-  const revealClip = (index: number, cardHeight: number) => {
-    const list = listRef.current;
-    const layout = list?.getLayout(index);
-    if (list && layout && index === unrevealedIndexRef.current) {
-      unrevealedIndexRef.current = null;
-      const top = layout.y + list.getFirstItemOffset();
-      const offset = clamp(
-        list.getAbsoluteLastScrollOffset(),
-        top + cardHeight - list.getWindowSize().height,
-        top,
-      );
-      list.scrollToOffset({ offset, animated: !isMotionReduced });
-    }
-  };
 
   const renderItem = ({ item, index }: { item: ListItem; index: number }) => {
     if (item.type === 'uncoveredHeader') {
@@ -76,31 +54,21 @@ export default function ClipList({
       return (
         <UncoveredMarkRow
           mark={item.mark}
-          tag={editor.getTag(item.mark.tagId)}
+          tag={actions.getTag(item.mark.tagId)}
         />
       );
     }
-    const { clip, hasJoin } = item;
-    const isSelected = index === selectedIndex;
     return (
-      <View style={!hasJoin && styles.withoutJoin}>
-        <ClipCard
-          editor={editor}
-          clip={clip}
-          isSelected={isSelected}
-          onPress={() =>
-            isSelected ? setSelectedMarkId(null) : selectClip(clip, index)
-          }
-          onHeightChange={cardHeight => revealClip(index, cardHeight)}
-        />
-        {hasJoin && (
-          <JoinButton
-            transitionId={clip.transitionId}
-            clipLabel={editor.getClipLabel(clip)}
-            onPress={() => onOpenJoin(clip)}
-          />
-        )}
-      </View>
+      <ClipRow
+        actions={actions}
+        clip={item.clip}
+        hasJoin={item.hasJoin}
+        isSelected={index === selectedIndex}
+        isTrimmed={isClipTrimmed(reel, item.clip)}
+        onSelect={selectClip}
+        onHeightChange={revealClip}
+        onOpenJoin={onOpenJoin}
+      />
     );
   };
 
@@ -113,12 +81,10 @@ export default function ClipList({
       getItemType={item => item.type}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.md,
+        paddingBottom: bottomInset,
+      }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md },
-  withoutJoin: { paddingBottom: spacing.sm },
-});

@@ -7,7 +7,7 @@ import { resetClipTrim, trimClip } from '../../../reels/edits';
 import type { Clip } from '../../../reels/model';
 import { spacing } from '../../../theme';
 import type { VideoRef } from '../../../videos/model';
-import type { ClipEditor } from '../useClipEditor';
+import type { ClipActions } from '../useClipActions';
 import { moveEdge, type TimeRange, type TrimEdge } from './trimRanges';
 import TrimStrip from './TrimStrip';
 
@@ -16,9 +16,10 @@ const STEP_MS = 500;
 const LAST_FRAME_OFFSET_MS = 30;
 
 interface TrimmerProps {
-  editor: ClipEditor;
+  actions: ClipActions;
   clip: Clip;
   video: VideoRef;
+  isTrimmed: boolean;
   /** The clip's range, or the dragged one. */
   range: TimeRange;
   onRangeChange: (range: TimeRange) => void;
@@ -26,17 +27,14 @@ interface TrimmerProps {
 
 /** Trims or extends a clip by its handles or in steps. The player shows the edge that moves. */
 export default function Trimmer({
-  editor,
+  actions,
   clip,
   video,
+  isTrimmed,
   range,
   onRangeChange,
 }: TrimmerProps): ReactElement {
   const { t } = useTranslation();
-  const isTrimmed = clip.marks.some(({ markId }) => {
-    const edit = editor.reel.markEdits[markId];
-    return (edit?.inOffsetMs ?? edit?.outOffsetMs) !== undefined;
-  });
 
   const changeRange = (
     edge: TrimEdge,
@@ -44,12 +42,12 @@ export default function Trimmer({
     isFinished: boolean,
   ) => {
     onRangeChange(newRange);
-    editor.showClipFrame(
+    actions.showClipFrame(
       clip,
       edge === 'inMs' ? newRange.inMs : newRange.outMs - LAST_FRAME_OFFSET_MS,
     );
     if (isFinished && newRange[edge] !== clip[edge]) {
-      editor.editReel(reel => trimClip(reel, clip, newRange));
+      actions.editReel(reel => trimClip(reel, clip, newRange));
     }
   };
 
@@ -64,14 +62,14 @@ export default function Trimmer({
     );
 
   const resetTrim = () => {
-    editor.preview.controller.showStill(null);
-    editor.editReel(reel => resetClipTrim(reel, clip));
+    actions.preview.controller.showStill(null);
+    actions.editReel(reel => resetClipTrim(reel, clip));
   };
 
   return (
     <View style={styles.trimmer}>
       <TrimStrip
-        preview={editor.preview}
+        preview={actions.preview}
         clip={clip}
         video={video}
         range={range}

@@ -1,6 +1,9 @@
 import type { Clip } from '../../../reels/model';
 import type { Mark } from '../../../sessions/model';
 
+/** Otherwise a FlashList scrolls after its first visible clip when that clip is moved. */
+export const KEEP_SCROLL_OFFSET = { disabled: true };
+
 export type ListItem =
   | { type: 'clip'; key: string; clip: Clip; hasJoin: boolean }
   | { type: 'uncoveredHeader'; key: string }

@@ -48,8 +48,10 @@ export default function LayerView({
     >
       <Animated.View style={[styles.clip, maskStyle]}>
         <Animated.View style={[styles.clip, styles.content, contentStyle]}>
-          {canBlur ? (
-            <BlurLayer blurRadius={blurRadius}>{children}</BlurLayer>
+          {canBlur && BlurLayer ? (
+            <BlurLayer blurRadius={blurRadius} size={size}>
+              {children}
+            </BlurLayer>
           ) : (
             children
           )}

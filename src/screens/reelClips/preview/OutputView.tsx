@@ -4,6 +4,7 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
+import SourceFrame from '../../../components/SourceFrame';
 import {
   evaluateLayers,
   getBackgroundColorHex,
@@ -12,7 +13,6 @@ import {
 import { DEFAULT_BACKGROUND_COLOR_HEX } from '../../../reels/transitions';
 import type { Size } from './sizes';
 import LayerView from './LayerView';
-import SourceFrame from './SourceFrame';
 import type { TrackPlayer } from './TrackPlayer';
 import TrackVideo from './TrackVideo';
 import { usePreviewValue, type Preview } from './usePreview';

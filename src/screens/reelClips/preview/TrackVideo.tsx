@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
+import { createPlayerSource } from '../../../utils/createPlayerSource';
 import type { TrackPlayer } from './TrackPlayer';
 import { usePreviewValue, type Preview } from './usePreview';
 
@@ -23,7 +24,7 @@ export default function TrackVideo({
   onError,
 }: TrackVideoProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
-  const source = useMemo(() => ({ uri: sourceUri }), [sourceUri]);
+  const source = useMemo(() => createPlayerSource(sourceUri), [sourceUri]);
   const isPlaying = usePreviewValue(preview, () => player.isPlaying);
   const volume = usePreviewValue(preview, () => player.cue?.volume ?? 0);
 
@@ -36,11 +37,14 @@ export default function TrackVideo({
       source={source}
       paused={!isPlaying}
       muted={isMuted}
-      volume={volume}
+      // On Android a change of `volume` overrides `muted`.
+      volume={isMuted ? 0 : volume}
       resizeMode="stretch"
       // On Android each player would take the audio focus and pause the other.
       disableFocus
       ignoreSilentSwitch="ignore"
+      // AirPlay would take one player's picture out of the preview.
+      allowsExternalPlayback={false}
       automaticallyWaitsToMinimizeStalling={false}
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onLoad={() =>
@@ -53,6 +57,8 @@ export default function TrackVideo({
       onProgress={({ currentTime }) =>
         player.handleProgress(currentTime * 1000)
       }
+      // iOS stops the player when headphones are removed, and the clock has to stop with it.
+      onAudioBecomingNoisy={() => preview.controller.pause()}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -8,13 +8,11 @@ import AppText from '../../../components/AppText';
 import ColorDot from '../../../components/ColorDot';
 import Touchable from '../../../components/Touchable';
 import VideoThumbnail from '../../../components/VideoThumbnail';
-import { getClipVideo } from '../../../reels/clipQueries';
 import type { Clip } from '../../../reels/model';
 import { createStylesHook, radius, spacing } from '../../../theme';
 import { formatOffset } from '../../../utils/formatOffset';
+import { KEEP_SCROLL_OFFSET } from '../list/listItems';
 import type { ClipEditor } from '../useClipEditor';
-
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface OrderStripProps {
   editor: ClipEditor;
@@ -59,7 +57,8 @@ export default function OrderStrip({
         style={[styles.clip, index === selectedIndex && styles.selected]}
       >
         <VideoThumbnail
-          assetUri={getClipVideo(clip, editor.videos).assetUri}
+          key={clip.id}
+          assetUri={editor.getVideo(clip).assetUri}
           positionMs={positionMs}
           style={styles.thumbnail}
         />

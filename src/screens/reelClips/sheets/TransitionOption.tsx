@@ -1,21 +1,16 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import VideoThumbnail from '../../../components/VideoThumbnail';
 import { evaluateTransition } from '../../../reels/buildKeyframes';
-import { getClipVideo } from '../../../reels/clipQueries';
-import type { Clip, TransitionId } from '../../../reels/model';
-import type { LayerValues } from '../../../reels/RenderPlan';
+import type { TransitionId } from '../../../reels/model';
 import { TRANSITIONS, type Transition } from '../../../reels/transitions';
 import { createStylesHook, radius } from '../../../theme';
-import type { VideoRef } from '../../../videos/model';
-import LayerView from '../preview/LayerView';
-import type { Size } from '../preview/sizes';
 import { TRANSITION_ICONS } from '../transitionIcons';
+import StillLayer, { type VideoFrame } from './StillLayer';
+import { NAME_PADDING } from './transitionGrid';
 
 const MIDPOINT = 0.5;
 const FADE_OUT_PROGRESS = 0.28;
@@ -37,9 +32,8 @@ function evaluateThumbnail(transition: Transition) {
 
 interface TransitionOptionProps {
   transitionId: TransitionId;
-  clip: Clip;
-  nextClip: Clip;
-  videos: VideoRef[];
+  outgoingFrame: VideoFrame;
+  incomingFrame: VideoFrame;
   width: number;
   isSelected: boolean;
   onPress: () => void;
@@ -48,9 +42,8 @@ interface TransitionOptionProps {
 /** The two clips' frames at the midpoint of a transition, drawn like the live preview. */
 export default function TransitionOption({
   transitionId,
-  clip,
-  nextClip,
-  videos,
+  outgoingFrame,
+  incomingFrame,
   width,
   isSelected,
   onPress,
@@ -58,7 +51,10 @@ export default function TransitionOption({
   const { t } = useTranslation();
   const styles = useStyles();
   const transition = TRANSITIONS[transitionId];
-  const { outgoing, incoming } = evaluateThumbnail(transition);
+  const { outgoing, incoming } = useMemo(
+    () => evaluateThumbnail(transition),
+    [transition],
+  );
   // Even sizes put the seam of a slide on a pixel boundary.
   const frameWidth = roundDownToEven(width - 2 * (RING_WIDTH + RING_GAP));
   const size = {
@@ -82,18 +78,8 @@ export default function TransitionOption({
             { backgroundColor: transition.backgroundColorHex },
           ]}
         >
-          <StillLayer
-            values={outgoing}
-            size={size}
-            clip={clip}
-            videos={videos}
-          />
-          <StillLayer
-            values={incoming}
-            size={size}
-            clip={nextClip}
-            videos={videos}
-          />
+          <StillLayer values={outgoing} {...size} {...outgoingFrame} />
+          <StillLayer values={incoming} {...size} {...incomingFrame} />
           <View style={styles.badge}>
             <Icon
               name={TRANSITION_ICONS[transitionId]}
@@ -115,39 +101,10 @@ export default function TransitionOption({
   );
 }
 
-interface StillLayerProps {
-  values: LayerValues;
-  size: Size;
-  clip: Clip;
-  videos: VideoRef[];
-}
-
-function StillLayer({
-  values,
-  size,
-  clip,
-  videos,
-}: StillLayerProps): ReactElement {
-  const sharedValues = useDerivedValue(() => values);
-  return (
-    <LayerView
-      values={sharedValues}
-      size={size}
-      canBlur={values.blurRadius > 0}
-    >
-      <VideoThumbnail
-        assetUri={getClipVideo(clip, videos).assetUri}
-        positionMs={clip.marks[0].positionMs}
-        style={StyleSheet.absoluteFill}
-      />
-    </LayerView>
-  );
-}
-
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     option: { borderRadius: FRAME_RADIUS },
-    name: { paddingHorizontal: 2 },
+    name: { paddingHorizontal: NAME_PADDING },
     ring: {
       alignSelf: 'center',
       padding: RING_GAP,

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import AppText from '../../../components/AppText';
 import Sheet from '../../../components/Sheet';
+import { useServices } from '../../../context/ServicesContext';
 import { setAllTransitions, setClipTransition } from '../../../reels/edits';
 import {
   TRANSITION_IDS,
@@ -13,14 +15,9 @@ import { spacing } from '../../../theme';
 import type { EditorSheetProps } from './EditorSheets';
 import { playJoin } from './joinPlayback';
 import TitleAction from './TitleAction';
+import { computeOptionWidth } from './transitionGrid';
 import TransitionOption from './TransitionOption';
-
-const COLUMN_COUNT = 3;
-/** Fits three rows below the player of a 640 dp screen. */
-const COMPACT_COLUMN_COUNT = 4;
-const MIN_HEIGHT_FOR_THREE_COLUMNS = 500;
-/** Above this, the longest name no longer fits a compact column. */
-const MAX_COMPACT_FONT_SCALE = 1.2;
+import WidestWordProbe from './WidestWordProbe';
 
 interface TransitionSheetProps extends EditorSheetProps {
   clip: Clip;
@@ -35,17 +32,23 @@ export default function TransitionSheet({
 }: TransitionSheetProps): ReactElement {
   const { t } = useTranslation();
   const appFrame = useSafeAreaFrame();
-  const isCompact =
-    appFrame.height - sheetProps.visibleTopHeight <
-      MIN_HEIGHT_FOR_THREE_COLUMNS &&
-    PixelRatio.getFontScale() <= MAX_COMPACT_FONT_SCALE;
-  const columnCount = isCompact ? COMPACT_COLUMN_COUNT : COLUMN_COUNT;
-  const optionWidth = Math.floor(
-    (appFrame.width - 2 * (spacing.md - spacing.xs)) / columnCount,
+  const { BlurLayer } = useServices();
+  const [widestWordWidth, setWidestWordWidth] = useState(0);
+  const optionWidth = computeOptionWidth(
+    {
+      width: appFrame.width - 2 * (spacing.md - spacing.xs),
+      height: appFrame.height - sheetProps.visibleTopHeight,
+    },
+    widestWordWidth,
   );
   const isUsedForAll = editor.includedClips
     .slice(0, -1)
     .every(({ transitionId }) => transitionId === clip.transitionId);
+
+  const getMarkFrame = (frameClip: Clip) => ({
+    assetUri: editor.getVideo(frameClip).assetUri,
+    positionMs: frameClip.marks[0].positionMs,
+  });
 
   const chooseTransition = (transitionId: TransitionId) => {
     editor.editReel(reel => setClipTransition(reel, clip, transitionId));
@@ -53,38 +56,52 @@ export default function TransitionSheet({
   };
 
   return (
-    <Sheet
-      {...sheetProps}
-      title={t('reelClips.transition.title')}
-      titleAction={
-        <TitleAction
-          label={
-            isUsedForAll
-              ? t('reelClips.transition.appliedToAll')
-              : t('reelClips.transition.applyToAll')
-          }
-          icon={isUsedForAll ? 'check' : undefined}
-          onPress={() =>
-            editor.editReel(reel => setAllTransitions(reel, clip.transitionId))
-          }
-        />
-      }
-    >
-      <View role="radiogroup" style={styles.grid}>
-        {TRANSITION_IDS.map(transitionId => (
-          <TransitionOption
-            key={transitionId}
-            transitionId={transitionId}
-            clip={clip}
-            nextClip={nextClip}
-            videos={editor.videos}
-            width={optionWidth}
-            isSelected={transitionId === clip.transitionId}
-            onPress={() => chooseTransition(transitionId)}
+    <>
+      <WidestWordProbe
+        captions={TRANSITION_IDS.map(id =>
+          t(`reelClips.transition.names.${id}`),
+        )}
+        onMeasure={setWidestWordWidth}
+      />
+      <Sheet
+        {...sheetProps}
+        title={t('reelClips.transition.title')}
+        titleAction={
+          <TitleAction
+            label={
+              isUsedForAll
+                ? t('reelClips.transition.appliedToAll')
+                : t('reelClips.transition.applyToAll')
+            }
+            icon={isUsedForAll ? 'check' : undefined}
+            onPress={() =>
+              editor.editReel(reel =>
+                setAllTransitions(reel, clip.transitionId),
+              )
+            }
           />
-        ))}
-      </View>
-    </Sheet>
+        }
+      >
+        <View role="radiogroup" style={styles.grid}>
+          {TRANSITION_IDS.map(transitionId => (
+            <TransitionOption
+              key={transitionId}
+              transitionId={transitionId}
+              outgoingFrame={getMarkFrame(clip)}
+              incomingFrame={getMarkFrame(nextClip)}
+              width={optionWidth}
+              isSelected={transitionId === clip.transitionId}
+              onPress={() => chooseTransition(transitionId)}
+            />
+          ))}
+        </View>
+        {BlurLayer === null && (
+          <AppText variant="caption" color="onSurfaceVariant" isCentered>
+            {t('reelClips.transition.approximateBlur')}
+          </AppText>
+        )}
+      </Sheet>
+    </>
   );
 }
 

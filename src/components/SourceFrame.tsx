@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { PlanClip, Rect } from '../../../reels/RenderPlan';
+import type { PlanClip, Rect } from '../reels/RenderPlan';
 
 interface SourceFrameProps {
   framing: Pick<PlanClip, 'sourceCrop' | 'contentRect'>;
