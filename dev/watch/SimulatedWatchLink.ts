@@ -28,17 +28,19 @@ export class SimulatedWatchLink extends FakeWatchLink {
 
   /** The watch's end: sends a transfer, which may also be a scripted one. */
   sendTransferToPhone(messages: unknown[]): void {
-    void this.transmit('toPhone', () => this.deliverMessages(messages));
+    void this.transmitTransfer('toPhone', () => this.deliverMessages(messages));
   }
 
   override sendMessage(message: PhoneMessage): Promise<void> {
-    void this.transmit('toWatch', () => this.watchEmitter.emit([message]));
+    void this.transmitTransfer('toWatch', () =>
+      this.watchEmitter.emit([message]),
+    );
     return super.sendMessage(message);
   }
 
-  private async transmit(
+  private async transmitTransfer(
     direction: Direction,
-    deliver: () => void,
+    deliverTransfer: () => void,
   ): Promise<void> {
     if ((await this.getStatus()) !== 'connected') {
       return;
@@ -48,14 +50,14 @@ export class SimulatedWatchLink extends FakeWatchLink {
       case 'drop':
         break;
       case 'duplicate':
-        deliver();
-        deliver();
+        deliverTransfer();
+        deliverTransfer();
         break;
       case 'delay':
-        setTimeout(deliver, fault.delayMs);
+        setTimeout(deliverTransfer, fault.delayMs);
         break;
       default:
-        deliver();
+        deliverTransfer();
     }
   }
 }

@@ -44,7 +44,7 @@
             </intent-filter>
             <intent-filter>
                 <action android:name="com.google.android.gms.wearable.CAPABILITY_CHANGED" />
-                <data android:scheme="wear" android:host="*" android:path="/tapreel_watch" />
+                <data android:scheme="wear" android:host="*" />
             </intent-filter>
         </service>
     </application>
