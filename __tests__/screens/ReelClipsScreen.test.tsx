@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { writeVideo } from '../../src/videos/store';
 import {
   adjustSlider,
   emitPlayerEvent,
@@ -7,7 +8,9 @@ import {
   pressControl,
 } from '../../test/clipsStep';
 import { createTestServices } from '../../test/createTestServices';
+import { getTimestampAt } from '../../test/fixtures/records';
 import { createMarksAt } from '../../test/fixtures/reelSource';
+import { createVideoRefFixture } from '../../test/fixtures/videoRef';
 import { pressButton } from '../../test/renderApp';
 import { readSeededReel } from '../../test/seedReel';
 
@@ -64,6 +67,24 @@ describe('inclusion', () => {
     await expectText('02:10.0');
   });
 
+  it('names the video of each clip when the reel has several', async () => {
+    const services = createTestServices();
+    const secondHalf = createVideoRefFixture({
+      id: 'video-2',
+      fileName: 'second-half.mp4',
+      createdAt: getTimestampAt(120_000),
+    });
+    await services.database.write(transaction =>
+      writeVideo(transaction, secondHalf),
+    );
+    await openClipsStep({
+      services,
+      marks: createMarksAt(20, 130),
+      reel: { videoRefIds: ['video-1', 'video-2'] },
+    });
+    await expectText('second-half.mp4');
+  });
+
   it('leads back to step 3 when no mark is covered', async () => {
     await openClipsStep({ marks: createMarksAt(130) });
     expectContinueDisabled();
@@ -94,6 +115,16 @@ describe('trimming', () => {
     await pressButton(/^Goal at 00:20/);
     await adjustSlider('End of the clip', 'decrement');
     await expectText('00:15–00:22 · 7.5 s');
+  });
+
+  it('limits the iOS back swipe to the edge of the screen', async () => {
+    await openClipsStep();
+    const nativeScreens = screen.container.queryAll(
+      ({ type }) => type === 'RNSScreen',
+    );
+    expect(nativeScreens.at(-1)?.props).toMatchObject({
+      fullScreenSwipeEnabled: 'false',
+    });
   });
 
   it('resets a trim', async () => {

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import SheetProvider from '../components/sheet/SheetProvider';
 import SnackbarProvider from '../components/SnackbarProvider';
 import HomeScreen from '../screens/HomeScreen';
 import MarkingScreen from '../screens/MarkingScreen';
@@ -28,7 +28,7 @@ export default function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
       <SnackbarProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeScreen} />
             <Stack.Screen name="Sessions" component={SessionsScreen} />
@@ -59,7 +59,7 @@ export default function RootNavigator(): ReactElement {
             <Stack.Screen name="ReelAlign" component={ReelAlignScreen} />
             <Stack.Screen name="VideoMarking" component={VideoMarkingScreen} />
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </SnackbarProvider>
     </NavigationContainer>
   );

@@ -13,6 +13,7 @@ import { computeReelDurationMs } from '../../reels/clipQueries';
 import { setReelStep } from '../../reels/edits';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/formatOffset';
+import HeaderButton from './HeaderButton';
 import type { ClipEditor } from './useClipEditor';
 
 /** In a lower safe area, a footer would leave the list room for one clip. */
@@ -43,15 +44,11 @@ export default function ClipsFrame({
     navigation.navigate('ReelExport', { reelId: reel.id });
   };
 
-  const continueButton = (
-    <Button
-      label={t('common.continue')}
-      isCompact={isShort}
-      disabled={!canContinue}
-      onPress={continueToExport}
-      style={isShort && styles.headerButton}
-    />
-  );
+  const continueProps = {
+    label: t('common.continue'),
+    disabled: !canContinue,
+    onPress: continueToExport,
+  };
   const excessWarning = reel.targetDurationSec !== null &&
     excessClipCount > 0 && (
       <AppText
@@ -71,7 +68,7 @@ export default function ClipsFrame({
   ) : (
     <>
       {excessWarning}
-      {continueButton}
+      <Button {...continueProps} />
     </>
   );
 
@@ -92,7 +89,7 @@ export default function ClipsFrame({
               duration: formatDuration(computeReelDurationMs(clips)),
             })}
           </AppText>
-          {isShort && continueButton}
+          {isShort && <HeaderButton {...continueProps} />}
         </>
       }
       footer={footer}
@@ -106,5 +103,4 @@ const styles = StyleSheet.create({
   total: { marginRight: 12 },
   // Wraps before it would shorten the title.
   wrappedTotal: { maxWidth: 92, marginRight: spacing.sm, textAlign: 'right' },
-  headerButton: { marginRight: 12, paddingHorizontal: 14 },
 });

@@ -20,6 +20,8 @@ export interface ClipCardProps {
   clip: Clip;
   isSelected: boolean;
   isTrimmed: boolean;
+  /** With several videos, a range means little without the name of its video. */
+  isVideoNamed: boolean;
   /** Receives null when the open card is closed. */
   onSelect: (clip: Clip | null) => void;
   onHeightChange: (clip: Clip, height: number) => void;
@@ -30,6 +32,7 @@ export default function ClipCard({
   clip,
   isSelected,
   isTrimmed,
+  isVideoNamed,
   onSelect,
   onHeightChange,
 }: ClipCardProps): ReactElement {
@@ -82,6 +85,17 @@ export default function ClipCard({
                   })}
                 </AppText>
               )}
+              {isVideoNamed && (
+                <AppText
+                  variant="caption"
+                  color="onSurfaceVariant"
+                  numberOfLines={1}
+                  ellipsizeMode="middle"
+                  style={styles.videoName}
+                >
+                  {video.fileName}
+                </AppText>
+              )}
             </View>
             <AppText
               variant="caption"
@@ -129,5 +143,6 @@ const styles = StyleSheet.create({
   excluded: { opacity: 0.35 },
   excludedRange: { textDecorationLine: 'line-through' },
   text: { flex: 1, gap: spacing.xs },
+  videoName: { flex: 1 },
   tagRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

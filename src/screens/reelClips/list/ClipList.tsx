@@ -27,7 +27,7 @@ function isClipTrimmed({ markEdits }: Reel, clip: Clip): boolean {
 }
 
 export default function ClipList({
-  editor: { reel, clips, uncoveredMarks },
+  editor: { reel, clips, uncoveredMarks, videos },
   actions,
   header,
   bottomInset,
@@ -65,6 +65,7 @@ export default function ClipList({
         hasJoin={item.hasJoin}
         isSelected={index === selectedIndex}
         isTrimmed={isClipTrimmed(reel, item.clip)}
+        isVideoNamed={videos.length > 1}
         onSelect={selectClip}
         onHeightChange={revealClip}
         onOpenJoin={onOpenJoin}

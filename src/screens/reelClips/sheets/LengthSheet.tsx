@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
 import { computeReelDurationMs } from '../../../reels/clipQueries';
 import { setTargetDuration } from '../../../reels/edits';
 import { TARGET_DURATIONS_SEC } from '../../../reels/model';
@@ -11,7 +10,7 @@ import { formatDuration } from '../../../utils/formatOffset';
 import type { ClipEditor } from '../useClipEditor';
 import type { EditorSheetProps } from './EditorSheets';
 import OptionTile from './OptionTile';
-import TitleAction from './TitleAction';
+import ToolSheet from './ToolSheet';
 
 export default function LengthSheet({
   editor,
@@ -19,13 +18,7 @@ export default function LengthSheet({
 }: EditorSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet
-      {...sheetProps}
-      title={t('reelClips.length.title')}
-      titleAction={
-        <TitleAction label={t('common.done')} onPress={sheetProps.onClose} />
-      }
-    >
+    <ToolSheet {...sheetProps} title={t('reelClips.length.title')}>
       <View role="radiogroup" style={styles.row}>
         {TARGET_DURATIONS_SEC.map(durationSec => (
           <OptionTile
@@ -39,7 +32,7 @@ export default function LengthSheet({
         ))}
       </View>
       <LengthStatus editor={editor} />
-    </Sheet>
+    </ToolSheet>
   );
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Sheet from '../../../components/Sheet';
 import { moveClip, resetClipOrder } from '../../../reels/edits';
 import { findClipIndex } from '../../../reels/planQueries';
 import { createStylesHook, MIN_TARGET_SIZE, spacing } from '../../../theme';
@@ -12,7 +11,7 @@ import ToolButton from '../ToolButton';
 import type { ClipEditor } from '../useClipEditor';
 import type { EditorSheetProps } from './EditorSheets';
 import OrderStrip from './OrderStrip';
-import TitleAction from './TitleAction';
+import ToolSheet from './ToolSheet';
 
 export default function OrderSheet({
   editor,
@@ -20,15 +19,9 @@ export default function OrderSheet({
 }: EditorSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet
-      {...sheetProps}
-      title={t('reelClips.order.title')}
-      titleAction={
-        <TitleAction label={t('common.done')} onPress={sheetProps.onClose} />
-      }
-    >
+    <ToolSheet {...sheetProps} title={t('reelClips.order.title')}>
       <OrderControls editor={editor} />
-    </Sheet>
+    </ToolSheet>
   );
 }
 

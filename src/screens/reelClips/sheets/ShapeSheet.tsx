@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import Sheet from '../../../components/Sheet';
 import { setOutputShape, setReelFields } from '../../../reels/edits';
 import {
   OUTPUT_SHAPES,
@@ -13,7 +12,7 @@ import {
 import { createStylesHook, spacing } from '../../../theme';
 import type { EditorSheetProps } from './EditorSheets';
 import OptionTile from './OptionTile';
-import TitleAction from './TitleAction';
+import ToolSheet from './ToolSheet';
 
 const SCALE_MODES: ScaleMode[] = ['fill', 'fit'];
 const OUTLINE_SIZES: Record<
@@ -32,13 +31,7 @@ export default function ShapeSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Sheet
-      {...sheetProps}
-      title={t('reelClips.tools.shape')}
-      titleAction={
-        <TitleAction label={t('common.done')} onPress={sheetProps.onClose} />
-      }
-    >
+    <ToolSheet {...sheetProps} title={t('reelClips.tools.shape')}>
       <View role="radiogroup" style={styles.row}>
         {OUTPUT_SHAPES.map(shape => (
           <OptionTile
@@ -74,7 +67,7 @@ export default function ShapeSheet({
           {t(`reelClips.shape.scaleModeHints.${reel.scaleMode}`)}
         </AppText>
       </View>
-    </Sheet>
+    </ToolSheet>
   );
 }
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import Sheet from '../../../components/Sheet';
 import TagChip from '../../../components/TagChip';
 import Toggle from '../../../components/Toggle';
 import { setTagIncluded } from '../../../reels/edits';
@@ -10,7 +9,7 @@ import { spacing } from '../../../theme';
 import { countMarksByTag } from '../tagInclusion';
 import type { ClipEditor } from '../useClipEditor';
 import type { EditorSheetProps } from './EditorSheets';
-import TitleAction from './TitleAction';
+import ToolSheet from './ToolSheet';
 
 export default function TagsSheet({
   editor,
@@ -18,15 +17,9 @@ export default function TagsSheet({
 }: EditorSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet
-      {...sheetProps}
-      title={t('reelClips.tags.title')}
-      titleAction={
-        <TitleAction label={t('common.done')} onPress={sheetProps.onClose} />
-      }
-    >
+    <ToolSheet {...sheetProps} title={t('reelClips.tags.title')}>
       <TagRows editor={editor} />
-    </Sheet>
+    </ToolSheet>
   );
 }
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import SecondsStepper from '../../../components/SecondsStepper';
-import Sheet from '../../../components/Sheet';
 import { setReelFields } from '../../../reels/edits';
 import type { EditorSheetProps } from './EditorSheets';
-import TitleAction from './TitleAction';
+import ToolSheet from './ToolSheet';
 
 const FIELDS = ['preSec', 'postSec'] as const;
 
@@ -16,13 +15,7 @@ export default function TimingSheet({
 }: EditorSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet
-      {...sheetProps}
-      title={t('reelClips.tools.timing')}
-      titleAction={
-        <TitleAction label={t('common.done')} onPress={sheetProps.onClose} />
-      }
-    >
+    <ToolSheet {...sheetProps} title={t('reelClips.tools.timing')}>
       <View>
         {FIELDS.map(field => (
           <SecondsStepper
@@ -38,6 +31,6 @@ export default function TimingSheet({
       <AppText variant="caption" color="onSurfaceVariant">
         {t('reelClips.timing.message')}
       </AppText>
-    </Sheet>
+    </ToolSheet>
   );
 }

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Sheet from '../../../components/Sheet';
+import type { EditorSheetProps } from './EditorSheets';
+import TitleAction from './TitleAction';
+
+interface ToolSheetProps extends Omit<EditorSheetProps, 'editor'> {
+  title: string;
+  children: ReactNode;
+}
+
+/** The sheet of a toolbar button. Its changes apply at once, so Done only closes it. */
+export default function ToolSheet(props: ToolSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      {...props}
+      titleAction={
+        <TitleAction label={t('common.done')} onPress={props.onClose} />
+      }
+    />
+  );
+}
