@@ -1,9 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App';
 import AppProviders from '../src/components/AppProviders';
+import SheetProvider from '../src/components/sheet/SheetProvider';
 import SnackbarProvider from '../src/components/SnackbarProvider';
 import type { Services } from '../src/services/Services';
 
@@ -30,9 +31,11 @@ export async function renderWithProviders(
   await render(
     <SafeAreaProvider initialMetrics={initialMetrics}>
       <AppProviders services={services}>
-        <SnackbarProvider>
-          <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
-        </SnackbarProvider>
+        <NavigationContainer>
+          <SnackbarProvider>
+            <SheetProvider>{element}</SheetProvider>
+          </SnackbarProvider>
+        </NavigationContainer>
       </AppProviders>
     </SafeAreaProvider>,
   );

@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { generateData } from '../../dev/benchmarks/generateData';
+import { writeReel } from '../../src/reels/store';
 import { keyNames } from '../../src/storage/keyNames';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
+import { createReelFixture } from '../../test/fixtures/reel';
 import {
   createMarkMessage,
   createStartMessage,
@@ -77,6 +79,20 @@ describe('draft', () => {
     await renderApp(services);
     await pressButton(/Continue your reel/);
     expect(await screen.findByText(/^Step 5 of 5 · Save/)).toBeOnTheScreen();
+  });
+
+  it('is not hidden by a later draft without a video', async () => {
+    await seedReel(services);
+    const emptyDraft = createReelFixture({
+      id: 'reel-2',
+      videoRefIds: [],
+      updatedAt: '2030-01-01T00:00:00.000Z',
+    });
+    await services.database.write(transaction =>
+      writeReel(transaction, emptyDraft),
+    );
+    await renderApp(services);
+    expect(await screen.findByText('Continue your reel')).toBeOnTheScreen();
   });
 
   it('is discarded after a confirmation', async () => {

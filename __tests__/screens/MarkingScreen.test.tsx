@@ -76,6 +76,29 @@ describe('while recording', () => {
     expect(await screen.findByText('Recording · 1 mark')).toBeOnTheScreen();
   });
 
+  it('marks on an activation that follows a cancelled touch', async () => {
+    await fireEvent(getButton('Mark'), 'pressIn');
+    await fireEvent(getButton('Mark'), 'touchCancel');
+    services.clock.advanceTime(1000);
+    await fireEvent.press(getButton('Mark'));
+    expect(await screen.findByText('Recording · 2 marks')).toBeOnTheScreen();
+  });
+
+  it('does not render Home beneath it for a tap', async () => {
+    await tapAfterOneSecond('Mark');
+    await screen.findByText('Recording · 1 mark');
+    expect(
+      screen.queryByText('1 mark', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('leaves Home with the current count', async () => {
+    await tapAfterOneSecond('Mark');
+    await screen.findByText('Recording · 1 mark');
+    await pressButton('Keep recording and go back');
+    expect(screen.getByText('1 mark')).toBeOnTheScreen();
+  });
+
   it('counts the marks of each tag on its button', async () => {
     await tapAfterOneSecond(/^Goal,/);
     await tapAfterOneSecond(/^Goal,/);
@@ -101,6 +124,15 @@ describe('while recording', () => {
       await tapAfterOneSecond(/^Goal,/);
       await screen.findByText('Recording · 1 mark');
       expect(await readMarks(services)).toMatchObject([{ tagId: 'tag-goal' }]);
+    });
+
+    it('gives the mark the time of the touch-down', async () => {
+      services.clock.advanceTime(1000);
+      await fireEvent(getButton(/^Goal,/), 'pressIn');
+      services.clock.advanceTime(3000);
+      await fireEvent.press(getButton(/^Goal,/));
+      await screen.findByText('Recording · 1 mark');
+      expect(await readMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
     });
   });
 

@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { listMarks } from '../../src/sessions/store';
 import { listTags } from '../../src/tags/store';
 import {
@@ -13,6 +8,10 @@ import {
 import { createMarkFixture } from '../../test/fixtures/records';
 import { pressButton, renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
+import {
+  fillField,
+  performAccessibilityAction,
+} from '../../test/sessionScreens';
 
 let services: TestServices;
 
@@ -34,7 +33,7 @@ async function readMarkTagId(): Promise<string | null | undefined> {
 
 async function submitNewTag(name: string): Promise<void> {
   await pressButton('New tag');
-  await fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await fillField('Name', name);
   await pressButton('Save');
 }
 
@@ -87,12 +86,9 @@ it('takes a tag off the watch', async () => {
 });
 
 it('moves a tag through its accessibility action', async () => {
-  await fireEvent(
+  await performAccessibilityAction(
     await screen.findByRole('button', { name: 'Edit Goal' }),
-    'accessibilityAction',
-    {
-      nativeEvent: { actionName: 'moveUp' },
-    },
+    'moveUp',
   );
 
   expect((await readTags())[0]?.name).toBe('Goal');

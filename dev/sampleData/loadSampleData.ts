@@ -4,7 +4,7 @@ import type { Services } from '../../src/services/Services';
 import type { NewMark } from '../../src/sessions/model';
 import { formatTimestamp } from '../../src/sessions/rules';
 import { addSession } from '../../src/sessions/writes';
-import { listTags } from '../../src/tags/store';
+import { listTags, seedStarterTags } from '../../src/tags/store';
 import { SAMPLE_DURATION_SEC, SAMPLE_EVENTS } from '../sampleMatch/timeline';
 
 interface SampleMark {
@@ -99,6 +99,8 @@ export function loadSampleData(services: Services): Promise<void> {
   const { clock, database, idGenerator } = services;
   const nowMs = clock.getTimeMs() - (clock.getTimeMs() % millisecondsInMinute);
   return database.write(async transaction => {
+    // The app may not have finished its own startup yet.
+    await seedStarterTags(transaction);
     const tags = await listTags(transaction);
     for (const { name, ageHours, durationMin, marks } of sampleSessions) {
       const startMs = nowMs - Math.round(ageHours * millisecondsInHour);

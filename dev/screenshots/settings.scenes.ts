@@ -1,3 +1,5 @@
+import { restartWithReadFault } from '../../e2e/support/storedData';
+import { keyNames } from '../../src/storage/keyNames';
 import { WATCH_STATUSES } from '../../src/watch/WatchLink';
 import { test } from './capture';
 
@@ -24,4 +26,15 @@ test('settings', async ({ preview, capture }) => {
 
   await preview.pressButton(/^Inter/);
   await capture('settings-license');
+});
+
+test('settings loading and unreadable', async ({ page, preview, capture }) => {
+  await restartWithReadFault(page, keyNames.settings, 'suspend');
+  await preview.pressButton('Settings');
+  await capture('settings-loading');
+
+  await restartWithReadFault(page, keyNames.settings, 'fail');
+  await preview.pressButton('Settings');
+  await preview.getButton('Retry').waitFor();
+  await capture('settings-read-error');
 });

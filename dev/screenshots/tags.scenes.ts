@@ -1,3 +1,5 @@
+import { restartWithReadFault } from '../../e2e/support/storedData';
+import { keyNames } from '../../src/storage/keyNames';
 import { expect, test } from './capture';
 
 test('tags', async ({ page, preview, capture }) => {
@@ -49,4 +51,15 @@ test('tags', async ({ page, preview, capture }) => {
     await preview.pressButton('Delete');
   }
   await capture('tags-empty');
+});
+
+test('tags loading and unreadable', async ({ page, preview, capture }) => {
+  await restartWithReadFault(page, keyNames.tags, 'suspend');
+  await preview.pressButton('Tags');
+  await capture('tags-loading');
+
+  await restartWithReadFault(page, keyNames.tags, 'fail');
+  await preview.pressButton('Tags');
+  await preview.getButton('Retry').waitFor();
+  await capture('tags-read-error');
 });

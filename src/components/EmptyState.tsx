@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createStylesHook, radius, spacing, type ColorName } from '../theme';
+import { radius, spacing, useTheme, type ColorName } from '../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 
@@ -20,11 +20,13 @@ export default function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
+  const { colors } = useTheme();
+  // Translucent, so that the circles show on a screen and on a sheet.
+  const tintStyle = { backgroundColor: `${colors[iconColor]}12` };
   return (
     <View style={styles.container}>
-      <View style={styles.outerCircle}>
-        <View style={styles.innerCircle}>
+      <View style={[styles.outerCircle, tintStyle]}>
+        <View style={[styles.innerCircle, tintStyle]}>
           <Icon name={icon} size={36} color={iconColor} />
         </View>
       </View>
@@ -46,27 +48,20 @@ export default function EmptyState({
   );
 }
 
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    container: {
-      flexGrow: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-      padding: spacing.md,
-    },
-    outerCircle: {
-      padding: 12,
-      marginBottom: spacing.xs,
-      borderRadius: radius.pill,
-      backgroundColor: `${colors.surface}80`,
-    },
-    innerCircle: {
-      padding: spacing.lg,
-      borderRadius: radius.pill,
-      backgroundColor: colors.surface,
-    },
-    text: { maxWidth: 290 },
-    actions: { minWidth: 200, gap: spacing.sm, marginTop: spacing.sm },
-  }),
-);
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  outerCircle: {
+    padding: 12,
+    marginBottom: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  innerCircle: { padding: spacing.lg, borderRadius: radius.pill },
+  text: { maxWidth: 290 },
+  actions: { minWidth: 200, gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStylesHook, spacing, type ColorName } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -20,6 +21,8 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
   /** Set inside a sheet or a card, where the default fill would not show. */
   isOnSurface?: boolean;
+  /** Drops the fill and the padding, where height is scarce. */
+  isCompact?: boolean;
 }
 
 /** An inline status or error, with an optional remedy. */
@@ -29,14 +32,20 @@ export default function Notice({
   message,
   action,
   isOnSurface = false,
+  isCompact = false,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(tone === 'error' ? title : undefined);
   return (
     <Card
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, isOnSurface && styles.onSurface]}
+      style={[
+        styles.notice,
+        isOnSurface && styles.onSurface,
+        isCompact && styles.compact,
+      ]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
         <Icon {...tones[tone]} size={22} />
         <View style={styles.text}>
           <AppText variant="label">{title}</AppText>
@@ -74,6 +83,13 @@ const useStyles = createStylesHook(colors =>
       gap: 12,
       paddingVertical: spacing.sm,
     },
+    compact: {
+      paddingVertical: 0,
+      paddingHorizontal: 0,
+      borderWidth: 0,
+      backgroundColor: 'transparent',
+    },
+    compactContent: { paddingVertical: 0 },
     text: { flex: 1 },
     action: { marginRight: -spacing.sm },
   }),

@@ -1,22 +1,28 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
   useEffect,
+  useLayoutEffect,
   useRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { createStylesHook, MIN_TARGET_SIZE, radius, spacing } from '../theme';
-import AppText from './AppText';
+import { createStylesHook, radius, spacing } from '../theme';
+import SheetBackdrop from './sheet/SheetBackdrop';
+import SheetContent from './sheet/SheetContent';
+import { useOpenSheetId } from './sheet/SheetProvider';
+
+/** The library's default spring settles slowly, and the backdrop blocks touches until it has. */
+const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
   isOpen: boolean;
@@ -28,82 +34,81 @@ interface SheetProps {
   isDismissible?: boolean;
   /** Distance from the top of the screen that stays uncovered and undimmed, for a player. */
   visibleTopHeight?: number;
+  /** Leaves vertical drags on the content to a list that scrolls by itself. */
+  hasNestedList?: boolean;
   children: ReactNode;
 }
 
-/** A modal bottom sheet that is as tall as its content and scrolls beyond that. */
+/** A modal bottom sheet that is as tall as its content and scrolls beyond that. It shows only over its own screen. */
 export default function Sheet({
   isOpen,
+  ...sheetProps
+}: SheetProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <OpenSheet {...sheetProps} /> : null;
+}
+
+// One modal per opening: a reused one loses a present() or dismiss() that arrives during an animation.
+function OpenSheet({
   onClose,
   title,
   titleAction,
   isDismissible = true,
   visibleTopHeight,
+  hasNestedList = false,
   children,
-}: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const isDimmed = visibleTopHeight === undefined;
+  const sheetId = useOpenSheetId(isDimmed);
+  const animationConfigs = useBottomSheetTimingConfigs(SLIDE_TIMING);
   const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+
+  // The modal outlives this component while it slides out, and must not close a later sheet.
+  const onCloseRef = useRef<(() => void) | null>(null);
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+  const dismissSheet = isDismissible ? requestClose : undefined;
 
   useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
     const modal = modalRef.current;
-    isPresentedRef.current = true;
+    // A keyboard that is already open would cover the sheet.
+    Keyboard.dismiss();
     modal?.present();
     return () => {
-      // Dismissing a sheet that is not presented makes the library ignore the next present().
-      if (isPresentedRef.current) {
-        isPresentedRef.current = false;
-        modal?.dismiss();
-      }
+      Keyboard.dismiss();
+      modal?.dismiss();
     };
-  }, [isOpen]);
+  }, []);
 
-  const handleDismiss = () => {
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
-  };
+  useAndroidBack(true, () => dismissSheet?.());
 
-  useAndroidBack(isOpen, () => {
-    if (isDismissible) {
-      onClose();
-    }
-  });
-
-  const isDimmed = visibleTopHeight === undefined;
   const renderBackdrop = useCallback(
-    (backdropProps: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior={isDismissible ? 'close' : 'none'}
-        accessible={isDismissible}
-        accessibilityLabel={t('common.close')}
-        accessibilityHint=""
-        style={[
-          backdropProps.style,
-          isDimmed ? styles.scrim : styles.clearScrim,
-        ]}
+    ({ animatedIndex }: BottomSheetBackdropProps) => (
+      <SheetBackdrop
+        animatedIndex={animatedIndex}
+        isDimmed={isDimmed}
+        onPress={dismissSheet}
       />
     ),
-    [isDimmed, isDismissible, styles, t],
+    [dismissSheet, isDimmed],
   );
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={handleDismiss}
+      onDismiss={requestClose}
       stackBehavior="push"
+      animationConfigs={animationConfigs}
       enablePanDownToClose={isDismissible}
+      enableContentPanningGesture={!hasNestedList}
       enableBlurKeyboardOnGesture
+      // Edge to edge, Android does not resize the window, so the default "adjustPan" mode applies.
       keyboardBlurBehavior="restore"
       topInset={visibleTopHeight ?? insets.top + spacing.sm}
       backdropComponent={renderBackdrop}
@@ -114,25 +119,14 @@ export default function Sheet({
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.md },
-          ]}
-        >
-          <View style={styles.titleRow}>
-            <AppText variant="title" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            {titleAction}
-          </View>
-          <View style={styles.body}>{children}</View>
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent
+        sheetId={sheetId}
+        title={title}
+        titleAction={titleAction}
+        onEscape={dismissSheet}
+      >
+        {children}
+      </SheetContent>
     </BottomSheetModal>
   );
 }
@@ -153,8 +147,6 @@ function SheetHandle(): ReactElement {
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    scrim: { backgroundColor: colors.scrim },
-    clearScrim: { backgroundColor: 'transparent' },
     background: {
       position: 'absolute',
       inset: 0,
@@ -171,13 +163,5 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radius.pill,
       backgroundColor: colors.outline,
     },
-    content: { paddingHorizontal: spacing.md, gap: spacing.xs },
-    titleRow: {
-      minHeight: MIN_TARGET_SIZE,
-      flexDirection: 'row',
-      alignItems: 'center',
-    },
-    title: { flex: 1 },
-    body: { gap: spacing.md },
   }),
 );

@@ -3,6 +3,7 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePortalText } from '../hooks/usePortalText';
 import { createStylesHook, spacing, typography, useTheme } from '../theme';
 import AppText from './AppText';
@@ -33,6 +34,7 @@ export default function SheetTextField({
   const [isFocused, setIsFocused] = useState(false);
   const { maxLength, multiline } = inputProps;
   const [text, recordTypedText] = usePortalText(value);
+  useAnnouncement(errorMessage);
 
   // Focusing a field that is still off screen scrolls the sheet out of position.
   const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);

@@ -30,8 +30,8 @@ const useStyles = createStylesHook(colors =>
     list: { gap: spacing.sm },
     card: {
       borderRadius: radius.card,
-      backgroundColor: colors.surface,
-      opacity: 0.7,
+      // Translucent, so that it shows on a screen and on a sheet.
+      backgroundColor: `${colors.outline}33`,
     },
   }),
 );

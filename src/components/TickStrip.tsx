@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Line } from 'react-native-svg';
 import { useTags } from '../hooks/useTags';
 import type { Tick } from '../sessions/summary';
@@ -21,12 +22,14 @@ export default function TickStrip({
   height = 16,
 }: TickStripProps): ReactElement {
   const { colors } = useTheme();
+  const frame = useSafeAreaFrame();
   const { data: tags = [] } = useTags();
   const colorByTagId = new Map<string | null, string>(
     tags.map(tag => [tag.id, tag.colorHex]),
   );
   return (
-    <Svg width="100%" height={height} aria-hidden>
+    // The native view resolves percentages once, so a resized window needs a new one.
+    <Svg key={frame.width} width="100%" height={height} aria-hidden>
       <Line
         x1="0%"
         x2="100%"

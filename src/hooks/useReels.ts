@@ -24,15 +24,20 @@ export function useReel(reelId: string): UseQueryResult<Reel | null> {
   });
 }
 
-/** The unfinished reel that changed last, or null. */
+/** The unfinished reel that changed last, or null. A draft without a video has no work in it, and is skipped. */
 export function useLatestDraft(): UseQueryResult<Reel | null> {
   const { database } = useServices();
   return useQuery({
     queryKey: queryKeys.unfinishedReels,
     queryFn: () =>
       database.read(async reader => {
-        const [latest] = await listUnfinishedReels(reader);
-        return latest ? readReel(reader, latest.id) : null;
+        for (const { id } of await listUnfinishedReels(reader)) {
+          const reel = await readReel(reader, id);
+          if (reel && reel.videoRefIds.length > 0) {
+            return reel;
+          }
+        }
+        return null;
       }),
   });
 }

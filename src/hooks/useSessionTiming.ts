@@ -15,14 +15,14 @@ export function useSessionTiming({
   summary,
 }: SessionSummary): SessionTiming {
   const { t } = useTranslation();
-  const nowMs = useServices().clock.getTimeMs();
-  const durationMs = getSessionDurationMs(session, summary, nowMs);
+  const { clock } = useServices();
+  const durationMs = getSessionDurationMs(session, summary, clock.getTimeMs());
   const durationText =
     session.state === 'recording'
       ? t('common.recording')
       : formatCoarseDuration(durationMs);
   return {
     durationMs,
-    timingText: `${formatDateTime(session.startedAt, nowMs)} · ${durationText}`,
+    timingText: `${formatDateTime(session.startedAt, clock)} · ${durationText}`,
   };
 }

@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
@@ -26,19 +27,27 @@ import {
 import { queryKeys } from './queryKeys';
 import { useMarkRecorder } from './useMarkRecorder';
 
+export type SubscriptionOptions = Pick<UseQueryOptions, 'notifyOnChangeProps'>;
+
 /** The session count, the last three sessions and the recording ones, at a constant cost. */
-export function useSessionOverview(): UseQueryResult<SessionOverview> {
+export function useSessionOverview(
+  options?: SubscriptionOptions,
+): UseQueryResult<SessionOverview> {
   const { database } = useServices();
   return useQuery({
+    ...options,
     queryKey: queryKeys.sessionOverview,
     queryFn: () => database.read(readSessionOverview),
   });
 }
 
 /** Every session, latest start first. */
-export function useSessions(): UseQueryResult<SessionSummary[]> {
+export function useSessions(
+  options?: SubscriptionOptions,
+): UseQueryResult<SessionSummary[]> {
   const { database } = useServices();
   return useQuery({
+    ...options,
     queryKey: queryKeys.sessionList,
     queryFn: () => database.read(listSessions),
   });

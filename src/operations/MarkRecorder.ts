@@ -47,20 +47,23 @@ export class MarkRecorder {
 
   readonly getFailedTapCount = (): number => this.failedTaps.length;
 
-  /** Call it at touch-down: the mark takes the time of the call. It never rejects. */
+  /** The mark takes the time of `touchDownMs`, a reading of the monotonic clock. It never rejects. */
   readonly recordTap = async (
     sessionId: string,
     tagId: string | null,
+    touchDownMs = this.services.clock.getMonotonicTimeMs(),
   ): Promise<TapResult> => {
     const { clock, idGenerator } = this.services;
-    const tapMs = clock.getMonotonicTimeMs();
-    if (tapMs - this.lastAcceptedTapMs < MIN_TAP_INTERVAL_MS) {
+    if (touchDownMs - this.lastAcceptedTapMs < MIN_TAP_INTERVAL_MS) {
       return { status: 'ignored' };
     }
-    this.lastAcceptedTapMs = tapMs;
+    this.lastAcceptedTapMs = touchDownMs;
+    const pressDurationMs = Math.floor(
+      clock.getMonotonicTimeMs() - touchDownMs,
+    );
     const mark: NewMark = {
       id: idGenerator.createId(),
-      timestamp: formatTimestamp(clock.getTimeMs()),
+      timestamp: formatTimestamp(clock.getTimeMs() - pressDurationMs),
       tagId,
       note: '',
       origin: 'phone',

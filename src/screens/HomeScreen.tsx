@@ -6,6 +6,7 @@ import FloatingButton, {
   FLOATING_BUTTON_CLEARANCE,
 } from '../components/FloatingButton';
 import Screen from '../components/Screen';
+import { usePauseBeneathMarking } from '../hooks/usePauseBeneathMarking';
 import { useLatestDraft } from '../hooks/useReels';
 import { useSessionOverview } from '../hooks/useSessions';
 import type { ScreenProps } from '../navigation/types';
@@ -24,9 +25,9 @@ export default function HomeScreen({
 }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { data: overview } = useSessionOverview();
+  const overview = useSessionOverview(usePauseBeneathMarking());
   const { data: draft } = useLatestDraft();
-  const recordingSessions = overview?.recordingSessions ?? [];
+  const recordingSessions = overview.data?.recordingSessions ?? [];
   const isPhoneRecording = recordingSessions.some(
     ({ session }) => session.source === 'phone',
   );
@@ -47,7 +48,7 @@ export default function HomeScreen({
           { paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE },
         ]}
       >
-        <StorageNotices />
+        <StorageNotices overview={overview} />
         {recordingSessions.map(entry => (
           <RecordingCard
             key={entry.session.id}
@@ -56,9 +57,9 @@ export default function HomeScreen({
           />
         ))}
         <NewReelTile onPress={() => navigation.navigate('ReelSession')} />
-        <NavigationTiles sessionCount={overview?.sessionCount} />
+        <NavigationTiles sessionCount={overview.data?.sessionCount} />
         {draft && <DraftCard reel={draft} />}
-        <RecentSessions />
+        <RecentSessions overview={overview} />
       </ScrollView>
       <FloatingButton
         label={

@@ -5,6 +5,8 @@ export interface Clock {
   getMonotonicTimeMs(): number;
   /** Offset of the device's time zone at `timeMs`, positive east of UTC. */
   getUtcOffsetMinutes(timeMs: number): number;
+  /** Whether the device's locale writes 13:00 rather than 1:00 PM. */
+  readonly is24HourFormat: boolean;
 }
 
 // React Native provides this global but declares no type for it.
@@ -14,4 +16,7 @@ export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
   getMonotonicTimeMs: () => performance.now(),
   getUtcOffsetMinutes: timeMs => 0 - new Date(timeMs).getTimezoneOffset(),
+  is24HourFormat: new Date(2000, 0, 1, 13)
+    .toLocaleTimeString(undefined, { hour: 'numeric' })
+    .includes('13'),
 };

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { i18n } from '../i18n';
+import type { Clock } from './Clock';
 import { splitDuration } from './formatOffset';
 
 function formatDay(timeMs: number, nowMs: number): string {
@@ -25,12 +26,19 @@ function formatDay(timeMs: number, nowMs: number): string {
   );
 }
 
-/** "Today, 10:02", "Friday, 18:30" or "7 Jan, 09:00", in the device's time zone. */
-export function formatDateTime(isoTime: string, nowMs: number): string {
+/** "Today, 10:02", "Friday, 18:30" or "7 Jan, 9:00 AM", in the device's time zone and hour format. */
+export function formatDateTime(isoTime: string, clock: Clock): string {
   const timeMs = Date.parse(isoTime);
   return i18n.t('common.date.withTime', {
-    day: formatDay(timeMs, nowMs),
-    time: format(timeMs, i18n.t('common.date.timePattern')),
+    day: formatDay(timeMs, clock.getTimeMs()),
+    time: format(
+      timeMs,
+      i18n.t(
+        clock.is24HourFormat
+          ? 'common.date.time24HourPattern'
+          : 'common.date.time12HourPattern',
+      ),
+    ),
   });
 }
 

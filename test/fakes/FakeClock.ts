@@ -2,6 +2,7 @@ import type { Clock } from '../../src/utils/Clock';
 
 /** A clock that moves only when a test moves it. */
 export class FakeClock implements Clock {
+  is24HourFormat = true;
   private monotonicTimeMs = 0;
 
   constructor(

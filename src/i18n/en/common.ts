@@ -34,7 +34,8 @@ export const common = {
   /** The `pattern` values are date-fns patterns. */
   date: {
     withTime: '{{day}}, {{time}}',
-    timePattern: 'HH:mm',
+    time24HourPattern: 'HH:mm',
+    time12HourPattern: 'h:mm a',
     weekdayPattern: 'EEEE',
     dayPattern: 'd MMM',
     dayAndYearPattern: 'd MMM yyyy',

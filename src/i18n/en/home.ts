@@ -26,7 +26,7 @@ export const home = {
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage:
-      'Its trims and transitions are removed. The session, its marks and your videos stay.',
+      'Its trims and transitions are removed. The session and its marks stay, and so do the videos in your photo library.',
     discardConfirm: 'Discard',
   },
   readError: 'Your sessions could not be loaded',

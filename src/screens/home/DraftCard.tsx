@@ -14,7 +14,6 @@ import { useSessionVideos } from '../../hooks/useSessionVideos';
 import type { Reel } from '../../reels/model';
 import { radius, spacing } from '../../theme';
 
-/** The unfinished reel. It shows nothing for a reel without a video, which has no work in it. */
 export default function DraftCard({
   reel,
 }: {

@@ -41,11 +41,7 @@ export default function HomeHeader(): ReactElement {
         >
           <View style={styles.status}>
             <Icon name="watch" size={16} color={watchStatusColors[status]} />
-            <AppText
-              variant="labelSmall"
-              numberOfLines={1}
-              style={styles.statusText}
-            >
+            <AppText variant="labelSmall" style={styles.statusText}>
               {t(`common.watchStatus.${status}`)}
             </AppText>
           </View>
@@ -60,8 +56,11 @@ const useStyles = createStylesHook(colors =>
     header: {
       minHeight: 60,
       flexDirection: 'row',
+      // With large text, the status moves to its own line.
+      flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
-      gap: spacing.sm,
+      columnGap: spacing.sm,
       paddingHorizontal: spacing.md,
     },
     name: { flexGrow: 1, flexShrink: 0, fontSize: 24 },

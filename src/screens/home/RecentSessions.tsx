@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,14 +7,17 @@ import EmptyState from '../../components/EmptyState';
 import SectionLabel from '../../components/SectionLabel';
 import SessionCard, { SESSION_CARD_HEIGHT } from '../../components/SessionCard';
 import Skeleton from '../../components/Skeleton';
-import { useSessionOverview } from '../../hooks/useSessions';
+import type { SessionOverview } from '../../sessions/store';
 import { spacing } from '../../theme';
 
 /** Shows nothing after a read error, which StorageNotices reports at the top of Home. */
-export default function RecentSessions(): ReactElement | null {
+export default function RecentSessions({
+  overview,
+}: {
+  overview: UseQueryResult<SessionOverview>;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const overview = useSessionOverview();
   if (overview.isError) {
     return null;
   }

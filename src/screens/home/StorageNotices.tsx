@@ -1,13 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
-import { useSessionOverview } from '../../hooks/useSessions';
 import { useStorageProblems } from '../../hooks/useStorageProblems';
+import type { SessionOverview } from '../../sessions/store';
 
-export default function StorageNotices(): ReactElement | null {
+export default function StorageNotices({
+  overview,
+}: {
+  overview: UseQueryResult<SessionOverview>;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { data: problems } = useStorageProblems();
-  const overview = useSessionOverview();
   if (overview.isError) {
     return (
       <Notice

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   createStylesHook,
   MIN_TARGET_SIZE,
@@ -32,15 +33,11 @@ export default function FeedbackBar({
   isAlert = false,
 }: FeedbackBarProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(isAlert ? title : undefined);
   return (
     <View style={styles.bar}>
       {leading}
-      <View
-        accessible
-        role={isAlert ? 'alert' : undefined}
-        aria-live={isAlert ? 'assertive' : undefined}
-        style={styles.text}
-      >
+      <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
         <AppText
           variant="labelSmall"
           color={isAlert ? 'error' : 'onSurface'}

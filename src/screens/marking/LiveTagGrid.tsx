@@ -6,7 +6,7 @@ import TagGrid from './TagGrid';
 interface LiveTagGridProps {
   sessionId: string;
   tags: Tag[];
-  onTap: (tagId: string) => void;
+  onTap: (tagId: string, touchDownMs: number) => void;
 }
 
 /** The tag grid with the session's current counts. */

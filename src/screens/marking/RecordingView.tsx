@@ -43,8 +43,8 @@ export default memo(function RecordingView({
   useEffect(() => keepAwake.acquireWakeLock(), [keepAwake]);
 
   const recordTap = useCallback(
-    (tagId: string | null) => {
-      void recorder.recordTap(sessionId, tagId).then(result => {
+    (tagId: string | null, touchDownMs: number) => {
+      void recorder.recordTap(sessionId, tagId, touchDownMs).then(result => {
         if (result.status === 'stored') {
           markEmitter.emit(result.mark);
         }
@@ -52,7 +52,9 @@ export default memo(function RecordingView({
     },
     [markEmitter, recorder, sessionId],
   );
-  const markButtonProps = useTouchDown(() => recordTap(null));
+  const markButtonProps = useTouchDown(touchDownMs =>
+    recordTap(null, touchDownMs),
+  );
 
   const endAndOpenDetail = useRetryableWrite<void>(async () => {
     await endSession(sessionId);

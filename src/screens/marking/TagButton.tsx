@@ -15,9 +15,8 @@ interface TagButtonProps {
   tag: Tag;
   markCount: number;
   isLarge: boolean;
-  /** A touch there can become a scroll, so the button marks only when it is released. */
   isInScrollingGrid: boolean;
-  onTap?: (tagId: string) => void;
+  onTap?: (tagId: string, touchDownMs: number) => void;
 }
 
 export default memo(function TagButton({
@@ -30,8 +29,10 @@ export default memo(function TagButton({
   const { t } = useTranslation();
   const shortNameVariant = isLarge ? 'heading' : 'label';
   const isNameLong = name.length > SHORT_NAME_LENGTH;
-  const handleTap = () => onTap?.(id);
-  const touchDownProps = useTouchDown(handleTap);
+  const touchDownProps = useTouchDown(
+    touchDownMs => onTap?.(id, touchDownMs),
+    isInScrollingGrid,
+  );
   return (
     <Touchable
       aria-label={t('marking.tagLabel', {
@@ -39,7 +40,7 @@ export default memo(function TagButton({
         marks: t('common.markCount', { count: markCount }),
       })}
       disabled={onTap === undefined}
-      {...(isInScrollingGrid ? { onPress: handleTap } : touchDownProps)}
+      {...touchDownProps}
       style={[
         styles.button,
         isLarge && styles.largeButton,

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Tag } from '../../tags/model';
 import { spacing } from '../../theme';
 import TagButton from './TagButton';
-import { useIsScreenTall } from './useIsScreenTall';
+import { useIsScreenTall } from '../../hooks/useIsScreenTall';
 
 const COLUMN_COUNT = 2;
 const MAX_LARGE_BUTTON_COUNT = 8;
@@ -23,7 +23,7 @@ interface TagGridProps {
   tags: Tag[];
   markCountByTagId?: Record<string, number>;
   /** Without it, the buttons are disabled. */
-  onTap?: (tagId: string) => void;
+  onTap?: (tagId: string, touchDownMs: number) => void;
 }
 
 /** A button for every tag. It scrolls only when they do not fit. */

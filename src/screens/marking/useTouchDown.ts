@@ -1,26 +1,45 @@
 import { useRef } from 'react';
 import type { PressableProps } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
 
 /** Larger than any screen. A finger that slid out and back in would press a second time. */
 const PRESS_RETENTION_OFFSET = 4000;
 
-/** Returns Pressable props that call `onTap` once per press: at touch-down, or on activation without a touch. */
+type TouchDownProps = Pick<
+  PressableProps,
+  'onPressIn' | 'onPress' | 'onTouchCancel' | 'pressRetentionOffset'
+>;
+
+/**
+ * Returns Pressable props that call `onTap` once per press, with the monotonic time of its touch-down.
+ * The call comes at touch-down, or at release where the touch can still become a scroll.
+ */
 export function useTouchDown(
-  onTap: () => void,
-): Pick<PressableProps, 'onPressIn' | 'onPress' | 'pressRetentionOffset'> {
-  const hasTouchDownRef = useRef(false);
+  onTap: (touchDownMs: number) => void,
+  isInScrollView = false,
+): TouchDownProps {
+  const { clock } = useServices();
+  const touchDownMsRef = useRef<number | null>(null);
   return {
     pressRetentionOffset: PRESS_RETENTION_OFFSET,
     onPressIn() {
-      hasTouchDownRef.current = true;
-      onTap();
-    },
-    // Screen readers and hardware keyboards press without a touch-down.
-    onPress() {
-      if (!hasTouchDownRef.current) {
-        onTap();
+      touchDownMsRef.current = clock.getMonotonicTimeMs();
+      if (!isInScrollView) {
+        onTap(touchDownMsRef.current);
       }
-      hasTouchDownRef.current = false;
+    },
+    onPress() {
+      const touchDownMs = touchDownMsRef.current;
+      touchDownMsRef.current = null;
+      if (touchDownMs === null) {
+        // Screen readers and hardware keyboards press without a touch-down.
+        onTap(clock.getMonotonicTimeMs());
+      } else if (isInScrollView) {
+        onTap(touchDownMs);
+      }
+    },
+    onTouchCancel() {
+      touchDownMsRef.current = null;
     },
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import SheetTextField from '../../components/SheetTextField';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, spacing } from '../../theme';
 import { clamp } from '../../utils/clamp';
 import { formatPreciseOffset } from '../../utils/formatOffset';
@@ -32,6 +33,13 @@ export default function OffsetField({
     durationMs >= millisecondsInHour
       ? ['hours', 'minutes', 'seconds']
       : ['minutes', 'seconds'];
+  const errorMessage =
+    offsetMs === null
+      ? t('sessionDetail.mark.invalidTime', {
+          end: formatPreciseOffset(durationMs),
+        })
+      : undefined;
+  useAnnouncement(errorMessage);
 
   function handleChangeText(unit: keyof TimeInput, text: string): void {
     const newInput = { ...input, [unit]: text };
@@ -75,11 +83,9 @@ export default function OffsetField({
           />
         </View>
       </View>
-      {offsetMs === null && (
+      {errorMessage !== undefined && (
         <AppText variant="caption" color="error" role="alert">
-          {t('sessionDetail.mark.invalidTime', {
-            end: formatPreciseOffset(durationMs),
-          })}
+          {errorMessage}
         </AppText>
       )}
     </View>

@@ -57,7 +57,7 @@ export default function ReelCard({ reel, style }: ReelCardProps): ReactElement {
                 duration: formatDuration(
                   outputs.reduce((sum, { durationMs }) => sum + durationMs, 0),
                 ),
-                date: formatDateTime(reel.updatedAt, clock.getTimeMs()),
+                date: formatDateTime(reel.updatedAt, clock),
               })
             : t('sessionDetail.reels.step', { step: reel.step })}
         </AppText>

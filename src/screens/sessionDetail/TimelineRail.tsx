@@ -8,6 +8,9 @@ const CENTER_X = WIDTH / 2;
 const DOT_RADIUS = 7;
 const DOT_GAP = 3;
 
+/** Beyond any row, and clipped. The native view caches "100%", while a recycled row changes its height. */
+const LINE_END_Y = 4000;
+
 interface TimelineRailProps {
   hasLineAbove: boolean;
   hasLineBelow: boolean;
@@ -29,7 +32,7 @@ export default function TimelineRail({
           x1={CENTER_X}
           x2={CENTER_X}
           y1={hasLineAbove ? '0%' : '50%'}
-          y2={hasLineBelow ? '100%' : '50%'}
+          y2={hasLineBelow ? LINE_END_Y : '50%'}
           stroke={colors.outline}
           strokeWidth={2}
         />

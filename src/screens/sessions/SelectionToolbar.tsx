@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -19,6 +20,12 @@ export default function SelectionToolbar({
   const { t } = useTranslation();
   const [idsToMerge, setIdsToMerge] = useState<string[] | null>(null);
   const canMerge = selectedSessions.length >= 2;
+
+  // The search field's keyboard would cover the toolbar.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <>
       {!canMerge && (

@@ -9,6 +9,11 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { createStylesHook, radius, spacing } from '../../theme';
 
+const DRAG_OFFSET = 10;
+
+/** Wider than any screen, which leaves a drag to the right to the iOS back swipe. */
+const UNREACHABLE_DRAG_OFFSET = 4000;
+
 interface SwipeToDeleteProps {
   itemId: string;
   isEnabled: boolean;
@@ -46,6 +51,7 @@ export default function SwipeToDelete({
     <ReanimatedSwipeable
       ref={swipeableRef}
       enabled={isEnabled}
+      dragOffsetFromLeft={isSwiped ? DRAG_OFFSET : UNREACHABLE_DRAG_OFFSET}
       overshootFriction={6}
       onSwipeableOpenStartDrag={onSwipeStart}
       onSwipeableClose={onClose}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
 import SheetTextField from '../../components/SheetTextField';
@@ -61,6 +62,8 @@ export default function TagEditorSheet({
     const refusal = findTagNameRefusal(draft.name, tags, tag?.id);
     setNameRefusal(refusal);
     if (refusal !== null) {
+      // Above the keyboard, the sheet is too short to show both Save and the name's error.
+      Keyboard.dismiss();
       return;
     }
     if (tag) {
@@ -103,6 +106,7 @@ export default function TagEditorSheet({
             ? undefined
             : t(`tags.nameRefusal.${nameRefusal}`)
         }
+        autoFocus={tag === undefined}
         returnKeyType="done"
         onChangeText={name => {
           setNameRefusal(null);
