@@ -87,3 +87,11 @@ test('marks made while watching a video become clips', async ({ preview }) => {
   await expect(preview.getVisibleText('2 clips')).toBeVisible();
   await expect(preview.getVisibleText(/00:55.*01:03/)).toBeVisible();
 });
+
+test('the nudges are in view on a small phone', async ({ page, preview }) => {
+  await page.goto('/?size=360x640');
+  await openAlignStep(preview);
+  await expect(preview.getButton('Move marks 1 s later')).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -9,8 +9,6 @@ function createLoadedController() {
   const controller = new PlaybackController('match.mp4', DURATION_MS, clock);
   const seekPlayer = jest.fn<void, [number]>();
   controller.attachPlayer(seekPlayer);
-  controller.handleSeek();
-  seekPlayer.mockClear();
   return { clock, controller, seekPlayer };
 }
 
@@ -77,4 +75,34 @@ it('extrapolates from the last progress event at the playback rate', () => {
   controller.handleProgress(10_000);
   clock.advanceTime(40);
   expect(controller.getCurrentPositionMs()).toBe(10_080);
+});
+
+it('sends no seek for the frame that the player already shows', () => {
+  const { controller, seekPlayer } = createLoadedController();
+  controller.showFrame(1000);
+  controller.handleSeek();
+  controller.showFrame(1000);
+  controller.showFrame(2000);
+  expect(seekPlayer.mock.calls).toEqual([[1000], [2000]]);
+});
+
+it('seeks to the same position again after playback', () => {
+  const { controller, seekPlayer } = createLoadedController();
+  controller.showFrame(1000);
+  controller.handleSeek();
+  controller.play();
+  controller.showFrame(1000);
+  expect(seekPlayer.mock.calls).toEqual([[1000], [1000]]);
+});
+
+it('follows playback from the first frame without waiting for a seek', () => {
+  const controller = new PlaybackController(
+    'match.mp4',
+    DURATION_MS,
+    new FakeClock(),
+  );
+  controller.attachPlayer(jest.fn());
+  controller.play();
+  controller.handleProgress(500);
+  expect(controller.getState().positionMs).toBe(500);
 });

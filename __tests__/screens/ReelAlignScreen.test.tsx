@@ -67,9 +67,43 @@ it('asks about each unchecked camera before the clips', async () => {
   expect(await screen.findByText(/Step 4 of 5/)).toBeOnTheScreen();
 });
 
+it('asks about each renamed chapter, whose order is an estimate', async () => {
+  const services = await openAlignStep(
+    ...chapters.map(({ bytes }, index) => ({
+      bytes,
+      fileName: `${index}.mp4`,
+    })),
+  );
+  await pressButton('Move marks 1 s later');
+  await pressButton('Check the next video');
+  expect(screen.getByText('Looks right, continue')).toBeOnTheScreen();
+  expect(await readOffsetsMs(services)).toEqual([1000, 1000]);
+});
+
+it('switches to the next video from the player', async () => {
+  await openAlignStep(...chapters);
+  await pressButton(/Video 1 of 2/);
+  expect(screen.getByRole('radio', { name: /GX020042/ })).toBeChecked();
+});
+
+it('chooses any mark from a list', async () => {
+  await openAlignStep({});
+  await pressButton(/1 of 2 ·/);
+  await userEvent.press(await screen.findByRole('radio', { name: /00:50.0/ }));
+  expect(screen.getByText('2 of 2 · 00:45.0–00:53.0')).toBeOnTheScreen();
+});
+
 it('does not offer to confirm a frame other than the mark', async () => {
   await openAlignStep(...chapters);
   await scrubForward(500);
+  expect(screen.queryByText('Looks right, continue')).toBeNull();
+  await pressButton('Back to mark');
+  expect(screen.getByText('Looks right, continue')).toBeOnTheScreen();
+});
+
+it('does not offer to confirm a mark that is outside the video', async () => {
+  await openAlignStep(...chapters);
+  await pressButton('Next mark');
   expect(screen.queryByText('Looks right, continue')).toBeNull();
   await pressButton('Back to mark');
   expect(screen.getByText('Looks right, continue')).toBeOnTheScreen();

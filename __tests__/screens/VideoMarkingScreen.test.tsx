@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   createTestServices,
   type TestServices,
@@ -28,6 +29,24 @@ it('turns a mark at the playhead into a clip', async () => {
   await pressButton('Mark as Goal');
   await pressButton('Continue with 1 mark');
   expect(await screen.findByText(/00:01–00:09/)).toBeOnTheScreen();
+});
+
+it('returns to marking from step 2 once there are marks', async () => {
+  await openMarking();
+  await pressButton('Mark');
+  await screen.findByText('Continue with 1 mark');
+  await pressButton('Back');
+  await pressButton('Add marks while you watch');
+  expect(await screen.findByText('Continue with 1 mark')).toBeOnTheScreen();
+});
+
+it('announces a new mark to screen readers', async () => {
+  await openMarking();
+  await pressButton('Mark as Goal');
+  await screen.findByText('Continue with 1 mark');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Last: Goal at 00:00.0',
+  );
 });
 
 it('counts two taps within 300 ms as one mark', async () => {

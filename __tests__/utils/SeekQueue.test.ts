@@ -17,6 +17,13 @@ describe('SeekQueue', () => {
     expect(seekPlayer.mock.calls).toEqual([[1000], [3000]]);
   });
 
+  it('does not repeat the seek in flight', () => {
+    const { queue, seekPlayer } = createQueue();
+    [1000, 2000, 1000].forEach(positionMs => queue.requestSeek(positionMs));
+    queue.completeSeek();
+    expect(seekPlayer.mock.calls).toEqual([[1000]]);
+  });
+
   it('becomes idle after the timeout when the player reports nothing', () => {
     const { queue, onIdle } = createQueue();
     queue.requestSeek(1000);

@@ -98,6 +98,9 @@ test('step 3', async ({ preview, capture }) => {
   await dragScrubber(preview, 'Filmstrip', -120);
   await waitForFilmstrip(preview);
   await capture('reelAlign-scrubbing');
+  await preview.pressButton(/1 of 6/);
+  await capture('reelAlign-mark-list');
+  await preview.phone.getByRole('radio', { name: /Save/ }).first().click();
   await preview.pressButton('Add mark');
   await capture('reelAlign-add-mark');
 });

@@ -40,6 +40,7 @@ async function printStartTimes(paths: string[]): Promise<void> {
   const files = inputs.map(input => ({
     ...input,
     chapter: identifyChapter(input.evidence),
+    fileName: input.evidence.fileName,
     durationMs: input.evidence.durationMs,
   }));
   for (const file of files) {

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { createStylesHook, MIN_TARGET_SIZE, radius, spacing } from '../theme';
-import AppText from './AppText';
-import Icon from './Icon';
-import Touchable from './Touchable';
+import PlayerPill from './PlayerPill';
 
 interface PlaybackPillProps {
   isPlaying: boolean;
@@ -19,41 +15,13 @@ export default function PlaybackPill({
   onPress,
 }: PlaybackPillProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <Touchable
-      aria-label={isPlaying ? t('common.pause') : t('common.play')}
+    <PlayerPill
+      corner="left"
+      icon={isPlaying ? 'pause' : 'play'}
+      text={timeText}
+      label={isPlaying ? t('common.pause') : t('common.play')}
       onPress={onPress}
-      style={styles.target}
-    >
-      <View style={styles.pill}>
-        <Icon name={isPlaying ? 'pause' : 'play'} size={16} color="onVideo" />
-        <AppText variant="labelSmall" color="onVideo" isTabular>
-          {timeText}
-        </AppText>
-      </View>
-    </Touchable>
+    />
   );
 }
-
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    target: {
-      position: 'absolute',
-      left: spacing.sm,
-      bottom: 0,
-      minHeight: MIN_TARGET_SIZE,
-      justifyContent: 'center',
-      borderRadius: radius.pill,
-    },
-    pill: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 6,
-      paddingHorizontal: 12,
-      paddingVertical: 7,
-      borderRadius: radius.pill,
-      backgroundColor: colors.videoOverlay,
-    },
-  }),
-);

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import type { VideoRef } from '../videos/model';
 import ChoiceChip from './ChoiceChip';
+
+const PREVIOUS_CHIP_VISIBLE_WIDTH = 64;
 
 interface VideoSelectorProps {
   videos: VideoRef[];
@@ -21,11 +23,19 @@ export default function VideoSelector({
   onSelect,
 }: VideoSelectorProps): ReactElement | null {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [leftById, setLeftById] = useState<Record<string, number>>({});
+  const selectedLeft = leftById[selectedVideo.id] ?? 0;
+  useEffect(() => {
+    const x = Math.max(0, selectedLeft - PREVIOUS_CHIP_VISIBLE_WIDTH);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }, [selectedLeft]);
   if (videos.length < 2) {
     return null;
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={t('reelAlign.player.videos')}
@@ -37,18 +47,24 @@ export default function VideoSelector({
         const { id, fileName } = video;
         const isUnchecked = uncheckedVideos.includes(video);
         return (
-          <ChoiceChip
+          <View
             key={id}
-            label={fileName}
-            accessibilityLabel={
-              isUnchecked
-                ? t('reelAlign.player.uncheckedVideo', { fileName })
-                : fileName
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLeftById(current => ({ ...current, [id]: layout.x }))
             }
-            icon={isUnchecked ? 'alert' : undefined}
-            isSelected={id === selectedVideo.id}
-            onPress={() => onSelect(id)}
-          />
+          >
+            <ChoiceChip
+              label={fileName}
+              accessibilityLabel={
+                isUnchecked
+                  ? t('reelAlign.player.uncheckedVideo', { fileName })
+                  : fileName
+              }
+              icon={isUnchecked ? 'alert' : undefined}
+              isSelected={id === selectedVideo.id}
+              onPress={() => onSelect(id)}
+            />
+          </View>
         );
       })}
     </ScrollView>

@@ -4,6 +4,7 @@ export const SEEK_TIMEOUT_MS = 1000;
 /** Keeps one seek of a video player in flight. Of the targets requested meanwhile, only the latest is sought. */
 export class SeekQueue {
   private timeout: ReturnType<typeof setTimeout> | null = null;
+  private targetPositionMs = 0;
   private pendingPositionMs: number | null = null;
   private isCallingPlayer = false;
 
@@ -18,9 +19,11 @@ export class SeekQueue {
 
   requestSeek(positionMs: number): void {
     if (this.isSeeking) {
-      this.pendingPositionMs = positionMs;
+      this.pendingPositionMs =
+        positionMs === this.targetPositionMs ? null : positionMs;
       return;
     }
+    this.targetPositionMs = positionMs;
     this.timeout = setTimeout(() => this.completeSeek(), SEEK_TIMEOUT_MS);
     this.isCallingPlayer = true;
     this.seekPlayer(positionMs);

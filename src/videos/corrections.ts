@@ -28,6 +28,22 @@ export function listCameraVideos(
   );
 }
 
+/** Returns those of `targets` that a check of `video` confirms. The order of renamed chapters is an estimate, so each needs its own check. */
+export function listConfirmedTargets(
+  video: VideoRef,
+  targets: VideoRef[],
+): VideoRef[] {
+  const isRenamedChapter = ({ id, chapter }: VideoRef) =>
+    chapter?.index === null &&
+    targets.some(
+      other =>
+        other.id !== id && other.chapter?.recordingId === chapter.recordingId,
+    );
+  return targets.filter(
+    target => target.id === video.id || !isRenamedChapter(target),
+  );
+}
+
 /** Leaves out each candidate that repeats the time of a better one or of the one in use. */
 export function listDistinctCandidates({
   startTimeCandidates: candidates,
@@ -44,12 +60,6 @@ export function listDistinctCandidates({
           ) < MIN_CANDIDATE_DISTANCE_MS,
       ),
   );
-}
-
-function confirmAlignment(video: VideoRef): VideoRef {
-  return video.alignmentState === 'unconfirmed'
-    ? { ...video, alignmentState: 'confirmed' }
-    : video;
 }
 
 function chooseCandidate(video: VideoRef, source: StartTimeSource): VideoRef {
@@ -74,6 +84,11 @@ export function applyCorrection(
   targets: VideoRef[],
   sessionStartedAt: string,
 ): VideoRef[] {
+  const confirmedTargets = listConfirmedTargets(video, targets);
+  const confirmAlignment = (target: VideoRef): VideoRef =>
+    target.alignmentState === 'unconfirmed' && confirmedTargets.includes(target)
+      ? { ...target, alignmentState: 'confirmed' }
+      : target;
   switch (correction.type) {
     case 'nudge':
       return targets.map(target => ({
@@ -90,7 +105,9 @@ export function applyCorrection(
       return targets.map(target => ({
         ...target,
         alignOffsetMs,
-        alignmentState: 'confirmed',
+        alignmentState: confirmedTargets.includes(target)
+          ? 'confirmed'
+          : target.alignmentState,
       }));
     }
     case 'chooseCandidate':

@@ -6,7 +6,9 @@ import TickStrip from '../TickStrip';
 import type { FineScrubberProps } from './FineScrubber';
 import ScrubSlider from './ScrubSlider';
 
-const THUMB_SIZE = 16;
+const THUMB_SIZE = 22;
+/** Keeps the thumb out of the screen's edge zones, where a drag is the system's back gesture. */
+const TRACK_INSET = 16;
 const STEP_COUNT = 50;
 const MAX_TICK_COUNT = 64;
 
@@ -37,7 +39,7 @@ export default function CoarseScrubber({
       height={MIN_TARGET_SIZE}
       stepMs={durationMs / STEP_COUNT}
       getDragPositionMs={({ x, width }) =>
-        ((x - THUMB_SIZE / 2) / (width - THUMB_SIZE)) * durationMs
+        ((x - TRACK_INSET) / (width - 2 * TRACK_INSET)) * durationMs
       }
       onScrubStart={onScrubStart}
       renderTrack={positionMs => (
@@ -60,7 +62,7 @@ const useStyles = createStylesHook(colors =>
     track: {
       flex: 1,
       justifyContent: 'center',
-      marginHorizontal: THUMB_SIZE / 2,
+      marginHorizontal: TRACK_INSET,
     },
     thumb: {
       position: 'absolute',
@@ -69,6 +71,9 @@ const useStyles = createStylesHook(colors =>
       height: THUMB_SIZE,
       marginLeft: -THUMB_SIZE / 2,
       borderRadius: radius.pill,
+      // Separates the thumb from the ticks of a dense session.
+      borderWidth: 3,
+      borderColor: colors.background,
       backgroundColor: colors.mark,
     },
   }),

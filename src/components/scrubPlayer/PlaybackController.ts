@@ -16,9 +16,11 @@ export interface PlaybackState {
 export class PlaybackController {
   private state: PlaybackState = { positionMs: 0, isPlaying: false, rate: 1 };
   private positionUpdateTimeMs = 0;
-  private stop: { atMs: number; returnToMs: number } | null = null;
+  private range: { outMs: number; returnToMs: number } | null = null;
   /** Null until the player has loaded. */
   private seekQueue: SeekQueue | null = null;
+  /** Where the paused player is, or will be after its seeks. Null once it has moved by itself. */
+  private playerPositionMs: number | null = null;
   private readonly changeEmitter = new Emitter<void>();
 
   readonly subscribe = this.changeEmitter.subscribe;
@@ -53,6 +55,7 @@ export class PlaybackController {
     if (this.state.positionMs >= this.durationMs) {
       this.seekTo(0);
     }
+    this.playerPositionMs = null;
     this.updateState({ isPlaying: true });
   }
 
@@ -60,7 +63,7 @@ export class PlaybackController {
   playRange(inMs: number, outMs: number): void {
     const returnToMs = this.state.positionMs;
     this.seekTo(inMs);
-    this.stop = { atMs: outMs, returnToMs };
+    this.range = { outMs, returnToMs };
     this.play();
   }
 
@@ -70,6 +73,8 @@ export class PlaybackController {
   }
 
   setRate(rate: number): void {
+    // On iOS, a change from 2x runs a paused player for 100 ms.
+    this.playerPositionMs = null;
     this.updateState({ rate });
   }
 
@@ -79,7 +84,8 @@ export class PlaybackController {
     this.seekQueue = new SeekQueue(seekPlayer, () => {
       this.positionUpdateTimeMs = this.clock.getMonotonicTimeMs();
     });
-    this.seekQueue.requestSeek(this.state.positionMs);
+    this.playerPositionMs = 0;
+    this.seekToPlayhead();
   }
 
   detachPlayer(): void {
@@ -94,8 +100,8 @@ export class PlaybackController {
     if (!this.state.isPlaying || this.seekQueue?.isSeeking) {
       return;
     }
-    if (this.stop !== null && positionMs >= this.stop.atMs) {
-      this.showFrame(this.stop.returnToMs);
+    if (this.range !== null && positionMs >= this.range.outMs) {
+      this.showFrame(this.range.returnToMs);
     } else {
       this.updateState({ positionMs: Math.min(positionMs, this.durationMs) });
     }
@@ -104,16 +110,25 @@ export class PlaybackController {
   /** A seek to the last frame ends the video too, and changes nothing. */
   readonly handleEnd = (): void => {
     if (this.state.isPlaying) {
-      this.showFrame(this.stop?.returnToMs ?? this.durationMs);
+      this.showFrame(this.range?.returnToMs ?? this.durationMs);
     }
   };
 
   private seekTo(positionMs: number): void {
-    this.stop = null;
+    this.range = null;
     this.updateState({
       positionMs: clamp(Math.round(positionMs), 0, this.durationMs),
     });
-    this.seekQueue?.requestSeek(this.state.positionMs);
+    this.seekToPlayhead();
+  }
+
+  /** iOS never completes a seek to the current position, which would hold up the next ones. */
+  private seekToPlayhead(): void {
+    const { positionMs, isPlaying } = this.state;
+    if (positionMs !== this.playerPositionMs) {
+      this.seekQueue?.requestSeek(positionMs);
+    }
+    this.playerPositionMs = isPlaying ? null : positionMs;
   }
 
   private updateState(changes: Partial<PlaybackState>): void {

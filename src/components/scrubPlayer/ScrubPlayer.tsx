@@ -13,6 +13,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Video, { type VideoRef as PlayerRef } from 'react-native-video';
 import { useServices } from '../../context/ServicesContext';
 import { createStylesHook, radius, spacing } from '../../theme';
+import { clamp } from '../../utils/clamp';
 import { formatPreciseOffset } from '../../utils/formatOffset';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -22,15 +23,17 @@ import { usePlaybackState } from './usePlayback';
 
 const ASPECT_RATIO = 16 / 9;
 const PROGRESS_INTERVAL_MS = 50;
-/** Leaves room for the controls on a small phone. */
-const MAX_FRAME_HEIGHT_RATIO = 0.25;
+/** The screen height that the header, the scrubbers, the nudges and the footer need. */
+const RESERVED_HEIGHT = 500;
+const MIN_HEIGHT = 120;
 
 export function useScrubPlayerHeight(): number {
   const { width, height } = useSafeAreaFrame();
   return Math.floor(
-    Math.min(
+    clamp(
+      height - RESERVED_HEIGHT,
+      MIN_HEIGHT,
       (width - 2 * spacing.md) / ASPECT_RATIO,
-      height * MAX_FRAME_HEIGHT_RATIO,
     ),
   );
 }

@@ -33,5 +33,5 @@ export default function VideoScrubber({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  container: { gap: spacing.xs, paddingHorizontal: spacing.md },
 });

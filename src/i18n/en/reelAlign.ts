@@ -4,6 +4,8 @@ export const reelAlign = {
     fineScrubber: 'Filmstrip',
     coarseScrubber: 'Position in the whole video',
     videos: 'Videos',
+    videoNumber: '{{number}}/{{count}}',
+    nextVideo: 'Video {{number}} of {{count}}. Show the next',
     uncheckedVideo: '{{fileName}}, needs a check',
   },
   noVideos: {
@@ -27,10 +29,9 @@ export const reelAlign = {
     automatic: 'Aligned from {{source}}',
     confirmed: 'Alignment confirmed',
     unconfirmed: 'Does this frame show the mark?',
-    unconfirmedMessage:
-      'Aligned from {{source}}, which can be off.\n{{coverage}}',
+    unconfirmedMessage: '{{coverage}}, going by {{source}}.',
     editedMessage:
-      'Aligned from {{source}}, but the video looks trimmed, paused or changed in speed.\n{{coverage}}',
+      '{{coverage}}, going by {{source}}. It looks trimmed, paused or changed in speed.',
     noStartTime: 'This video has no start time',
     noStartTimeMessage:
       'Choose a mark you remember, then drag the filmstrip to that moment.',
@@ -42,6 +43,10 @@ export const reelAlign = {
       'Aligned from {{source}}. Drag the filmstrip to a mark you remember, or add a mark.',
     noMarks: 'This session has no marks',
     noMarksMessage: 'Find a moment in the video, then tap Add mark.',
+  },
+  marks: {
+    title: 'Choose a mark you remember',
+    notCovered: 'Not in this video',
   },
   previousMark: 'Previous mark',
   nextMark: 'Next mark',

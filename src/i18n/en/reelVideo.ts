@@ -15,6 +15,7 @@ export const reelVideo = {
   chooseVideos: 'Choose videos',
   addVideos: 'Add videos',
   markMoments: 'Mark moments',
+  addMarks: 'Add marks while you watch',
   remove: 'Remove {{fileName}}',
   coverage_one: '{{coveredCount}} of {{count}} mark is on video',
   coverage_other: '{{coveredCount}} of {{count}} marks are on video',

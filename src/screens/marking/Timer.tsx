@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import ElapsedTime from '../../components/ElapsedTime';
 import { formatOffset } from '../../utils/formatOffset';
-import { useIsScreenTall } from './useIsScreenTall';
+import { useIsScreenTall } from '../../hooks/useIsScreenTall';
 
 /** The digits are already several times the size of body text. */
 const MAX_FONT_SCALE = 1.2;

@@ -15,10 +15,11 @@ interface AlignFooterProps {
   video: VideoRef;
   uncheckedVideos: VideoRef[];
   /** The videos that a confirmation of `video` applies to. */
-  correctedVideos: VideoRef[];
+  confirmedVideos: VideoRef[];
   controller: PlaybackController;
   /** Undefined when the selected mark is outside the video. */
   markPositionMs: number | undefined;
+  onShowMark: () => void;
   onAlignToFrame: () => void;
   onConfirm: (onStored: () => void) => void;
   onSelectVideo: (videoId: string) => void;
@@ -29,9 +30,10 @@ export default function AlignFooter({
   source: { reel, session, marks, videos },
   video,
   uncheckedVideos,
-  correctedVideos,
+  confirmedVideos,
   controller,
   markPositionMs,
+  onShowMark,
   onAlignToFrame,
   onConfirm,
   onSelectVideo,
@@ -41,7 +43,7 @@ export default function AlignFooter({
   const { editReel } = useReelEditor(reel.id);
   const isUnchecked = uncheckedVideos.includes(video);
   const nextVideo = uncheckedVideos.find(
-    other => !isUnchecked || !correctedVideos.includes(other),
+    other => !isUnchecked || !confirmedVideos.includes(other),
   );
 
   const isPausedOffMark = useSyncExternalStore(controller.subscribe, () => {
@@ -49,7 +51,7 @@ export default function AlignFooter({
     return !isPlaying && positionMs !== markPositionMs;
   });
 
-  function advance(): void {
+  function openNextVideoOrClips(): void {
     if (nextVideo) {
       onSelectVideo(nextVideo.id);
     } else {
@@ -62,13 +64,13 @@ export default function AlignFooter({
     return <Button label={t('common.continue')} disabled />;
   }
   // On any other frame, "Looks right" would confirm an alignment that is not on screen.
-  if (isUnchecked && isPausedOffMark && markPositionMs !== undefined) {
+  if (isUnchecked && (isPausedOffMark || markPositionMs === undefined)) {
     return (
       <ButtonRow>
         <Button
           label={t('reelAlign.backToMark')}
           variant="neutral"
-          onPress={() => controller.showFrame(markPositionMs)}
+          onPress={onShowMark}
         />
         <Button label={t('reelAlign.useFrame')} onPress={onAlignToFrame} />
       </ButtonRow>
@@ -83,7 +85,7 @@ export default function AlignFooter({
             : t('reelAlign.confirmAndContinue')
         }
         icon="check"
-        onPress={() => onConfirm(advance)}
+        onPress={() => onConfirm(openNextVideoOrClips)}
       />
     );
   }
@@ -94,7 +96,7 @@ export default function AlignFooter({
     <Button
       label={nextVideo ? t('reelAlign.checkNext') : t('common.continue')}
       disabled={!nextVideo && !hasClips}
-      onPress={advance}
+      onPress={openNextVideoOrClips}
     />
   );
 }

@@ -11,7 +11,11 @@ import { useVideoEditor } from '../../hooks/useVideos';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
 import { spacing } from '../../theme';
-import { listCameraVideos, type Correction } from '../../videos/corrections';
+import {
+  listCameraVideos,
+  listConfirmedTargets,
+  type Correction,
+} from '../../videos/corrections';
 import type { StartTimeSource, VideoRef } from '../../videos/model';
 import AddMarkAction from './AddMarkAction';
 import AlignFooter from './AlignFooter';
@@ -19,8 +23,8 @@ import AlignmentNotice from './AlignmentNotice';
 import CameraToggle from './CameraToggle';
 import CandidatePicker from './CandidatePicker';
 import MarkControls from './MarkControls';
-import MarkLabel from './MarkLabel';
 import { useSelectedMark } from './useSelectedMark';
+import VideoPill from './VideoPill';
 
 interface AlignStepProps {
   source: ReelSource;
@@ -50,7 +54,7 @@ export default function AlignStep({
   const cameraVideos = listCameraVideos(video, videos);
   const clipWindow = selection?.clipWindow;
 
-  function correct(correction: Correction, onStored?: () => void): void {
+  function correctVideo(correction: Correction, onStored?: () => void): void {
     // The default video and mark depend on the alignment, and must not change under the user.
     onSelectVideo(video.id);
     selectMark(selection?.mark.id ?? null);
@@ -62,15 +66,24 @@ export default function AlignStep({
       controller.pause();
       const { positionMs } = controller.getState();
       const markTimestamp = selection.mark.timestamp;
-      correct({ type: 'alignMark', markTimestamp, positionMs });
+      correctVideo({ type: 'alignMark', markTimestamp, positionMs });
     }
   }
 
   function chooseCandidate(startTimeSource: StartTimeSource): void {
-    correct({ type: 'chooseCandidate', source: startTimeSource });
+    correctVideo({ type: 'chooseCandidate', source: startTimeSource });
     selectMark(null);
     // The new time is unchecked, so the draft must resume at this step.
     editReel(reel => setReelStep(reel, 3));
+  }
+
+  /** Falls back to the video's first mark when the selected one is outside it. */
+  function showMark(): void {
+    if (clipWindow) {
+      controller.showFrame(clipWindow.positionMs);
+    } else {
+      selectMark(null);
+    }
   }
 
   function playFromPlayhead(): void {
@@ -104,11 +117,15 @@ export default function AlignStep({
           source={source}
           video={video}
           uncheckedVideos={uncheckedVideos}
-          correctedVideos={isForCamera ? cameraVideos : [video]}
+          confirmedVideos={listConfirmedTargets(
+            video,
+            isForCamera ? cameraVideos : [video],
+          )}
           controller={controller}
           markPositionMs={clipWindow?.positionMs}
+          onShowMark={showMark}
           onAlignToFrame={alignToFrame}
-          onConfirm={onStored => correct({ type: 'confirm' }, onStored)}
+          onConfirm={onStored => correctVideo({ type: 'confirm' }, onStored)}
           onSelectVideo={onSelectVideo}
         />
       }
@@ -120,7 +137,7 @@ export default function AlignStep({
         onPlay={playFromPlayhead}
         onScrubStart={revealControls}
       >
-        {selection && <MarkLabel mark={selection.mark} tags={source.tags} />}
+        <VideoPill videos={videos} video={video} onSelect={onSelectVideo} />
       </VideoScrubber>
       <ScrollView
         ref={scrollViewRef}
@@ -135,12 +152,6 @@ export default function AlignStep({
             layoutRef.current.controlsBottom = layout.height;
           }}
         >
-          <VideoSelector
-            videos={videos}
-            selectedVideo={video}
-            uncheckedVideos={uncheckedVideos}
-            onSelect={onSelectVideo}
-          />
           <AlignmentNotice
             source={source}
             video={video}
@@ -150,13 +161,19 @@ export default function AlignStep({
             <MarkControls
               source={source}
               selection={selection}
-              alignOffsetMs={video.alignOffsetMs}
+              video={video}
               onSelectMark={selectMark}
-              onNudge={deltaMs => correct({ type: 'nudge', deltaMs })}
+              onNudge={deltaMs => correctVideo({ type: 'nudge', deltaMs })}
               onAlignToFrame={alignToFrame}
             />
           )}
         </View>
+        <VideoSelector
+          videos={videos}
+          selectedVideo={video}
+          uncheckedVideos={uncheckedVideos}
+          onSelect={onSelectVideo}
+        />
         {cameraVideos.length > 1 && (
           <CameraToggle
             videoCount={cameraVideos.length}

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
+import { useIsScreenTall } from '../../hooks/useIsScreenTall';
 import type { ReelSource } from '../../reels/clipWindows';
 import { formatDateTime } from '../../utils/formatDate';
 import { getAlignmentStatus } from '../../videos/coverage';
@@ -21,13 +22,14 @@ export default function AlignmentNotice({
 }: AlignmentNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const isScreenTall = useIsScreenTall();
   const status = getAlignmentStatus(video, session);
   const values = {
     source: t(`reelAlign.source.${video.startTimeSource ?? 'captureDate'}`),
     coverage: t('reelAlign.coverage', { coveredCount, count: marks.length }),
     time: formatDateTime(
       new Date(computeAlignedStartMs(video, session.startedAt)).toISOString(),
-      clock.getTimeMs(),
+      clock,
     ),
   };
 
@@ -43,23 +45,25 @@ export default function AlignmentNotice({
     };
   }
 
-  if (marks.length === 0) {
-    return <Notice {...createWarning('noMarks')} />;
+  function getNoticeProps(): ComponentProps<typeof Notice> {
+    if (marks.length === 0) {
+      return createWarning('noMarks');
+    }
+    if (status === 'noStartTime' || status === 'anotherTime') {
+      return createWarning(status);
+    }
+    if (coveredCount === 0) {
+      return createWarning('uncovered');
+    }
+    if (status === 'unconfirmed') {
+      return createWarning(status);
+    }
+    return {
+      tone: 'success',
+      title: t(`reelAlign.status.${status}`, values),
+      message: values.coverage,
+    };
   }
-  if (status === 'noStartTime' || status === 'anotherTime') {
-    return <Notice {...createWarning(status)} />;
-  }
-  if (coveredCount === 0) {
-    return <Notice {...createWarning('uncovered')} />;
-  }
-  if (status === 'unconfirmed') {
-    return <Notice {...createWarning(status)} />;
-  }
-  return (
-    <Notice
-      tone="success"
-      title={t(`reelAlign.status.${status}`, values)}
-      message={values.coverage}
-    />
-  );
+
+  return <Notice {...getNoticeProps()} isCompact={!isScreenTall} />;
 }

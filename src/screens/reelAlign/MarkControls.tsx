@@ -1,21 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import TagChip from '../../components/TagChip';
+import Touchable from '../../components/Touchable';
 import type { ReelSource } from '../../reels/clipWindows';
-import { spacing } from '../../theme';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../theme';
 import { formatPreciseOffset } from '../../utils/formatOffset';
+import type { VideoRef } from '../../videos/model';
+import MarkListSheet from './MarkListSheet';
 import NudgeRow from './NudgeRow';
 import type { SelectedMark } from './useSelectedMark';
 
 interface MarkControlsProps {
   source: ReelSource;
   selection: SelectedMark;
-  alignOffsetMs: number;
+  video: VideoRef;
   onSelectMark: (markId: string) => void;
   onNudge: (deltaMs: number) => void;
   onAlignToFrame: () => void;
@@ -23,14 +27,16 @@ interface MarkControlsProps {
 
 /** Steps through the marks, and moves them all by a nudge or to the frame on screen. */
 export default function MarkControls({
-  source: { marks, tags },
+  source,
   selection: { mark, markIndex, clipWindow },
-  alignOffsetMs,
+  video,
   onSelectMark,
   onNudge,
   onAlignToFrame,
 }: MarkControlsProps): ReactElement {
   const { t } = useTranslation();
+  const { marks, tags } = source;
+  const [isListOpen, setIsListOpen] = useState(false);
   const markNumber = { number: markIndex + 1, count: marks.length };
   const getStepProps = (neighborIndex: number) => {
     const neighbor = marks[neighborIndex];
@@ -47,14 +53,24 @@ export default function MarkControls({
           label={t('reelAlign.previousMark')}
           {...getStepProps(markIndex - 1)}
         />
-        <View aria-live="polite" style={styles.mark}>
+        <Touchable
+          aria-live="polite"
+          accessibilityHint={t('reelAlign.marks.title')}
+          onPress={() => setIsListOpen(true)}
+          style={styles.mark}
+        >
           <View style={styles.heading}>
-            <TagChip tag={tags.find(({ id }) => id === mark.tagId)} />
+            <View style={styles.tag}>
+              <TagChip tag={tags.find(({ id }) => id === mark.tagId)} />
+            </View>
             {mark.note !== '' && (
               <AppText variant="caption" numberOfLines={1} style={styles.note}>
                 {mark.note}
               </AppText>
             )}
+            <View>
+              <Icon name="chevronDown" size={16} color="onSurfaceVariant" />
+            </View>
           </View>
           <AppText
             variant="caption"
@@ -70,35 +86,51 @@ export default function MarkControls({
                 })
               : t('reelAlign.notCovered', markNumber)}
           </AppText>
-        </View>
+        </Touchable>
         <IconButton
           icon="chevronRight"
           label={t('reelAlign.nextMark')}
           {...getStepProps(markIndex + 1)}
         />
       </View>
-      <NudgeRow alignOffsetMs={alignOffsetMs} onNudge={onNudge} />
+      <NudgeRow alignOffsetMs={video.alignOffsetMs} onNudge={onNudge} />
       <Button
         label={t('reelAlign.alignToFrame')}
         icon="crosshair"
         variant="tonal"
         isCompact
         onPress={onAlignToFrame}
+        style={styles.alignButton}
+      />
+      <MarkListSheet
+        isOpen={isListOpen}
+        source={source}
+        video={video}
+        selectedIndex={markIndex}
+        onSelect={onSelectMark}
+        onClose={() => setIsListOpen(false)}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.sm },
+  card: { gap: 2, padding: 6, paddingTop: 2 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  mark: { flex: 1, alignItems: 'center', gap: 2 },
+  mark: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.chip,
+  },
   heading: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  // Gives way before the tag's name does.
-  note: { flexShrink: 20 },
+  tag: { maxWidth: '80%' },
+  note: { flexShrink: 1 },
+  alignButton: { marginTop: spacing.xs },
 });

@@ -14,6 +14,7 @@ import { useMissingVideoIds, useVideoEditor } from '../../hooks/useVideos';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
 import { spacing } from '../../theme';
+import { listUncheckedVideos } from '../../videos/coverage';
 import VideoList from './VideoList';
 
 export default function VideoStep({
@@ -94,6 +95,11 @@ export default function VideoStep({
     );
   }
 
+  const isBlocked = videoImport.isImporting || missingVideoIds.length > 0;
+  // A mark made on an unchecked video would move with that video's later correction.
+  const canAddMarks =
+    marks.length > 0 &&
+    listUncheckedVideos(videos, session, marks).length === 0;
   return (
     <WizardFrame
       step={2}
@@ -104,7 +110,7 @@ export default function VideoStep({
               ? t('reelVideo.markMoments')
               : t('common.continue')
           }
-          disabled={videoImport.isImporting || missingVideoIds.length > 0}
+          disabled={isBlocked}
           onPress={openNextStep}
         />
       }
@@ -138,6 +144,18 @@ export default function VideoStep({
           disabled={videoImport.isImporting}
           onPress={pickVideos}
         />
+        {canAddMarks && (
+          <Button
+            label={t('reelVideo.addMarks')}
+            icon="bookmarkPlus"
+            variant="text"
+            isCompact
+            disabled={isBlocked}
+            onPress={() =>
+              navigation.navigate('VideoMarking', { reelId: reel.id })
+            }
+          />
+        )}
       </ScrollView>
     </WizardFrame>
   );

@@ -7,6 +7,7 @@ import ColorDot from '../../components/ColorDot';
 import type { PlaybackController } from '../../components/scrubPlayer/PlaybackController';
 import type { PositionedMark } from '../../components/scrubPlayer/usePositionedMarks';
 import Touchable from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTagAppearance } from '../../hooks/useTagAppearance';
 import type { Tag } from '../../tags/model';
 import {
@@ -39,6 +40,13 @@ export default function MarkButtons({
   const { height } = useSafeAreaFrame();
   const getTagAppearance = useTagAppearance();
   const touchDownPositionMsRef = useRef<number | null>(null);
+  const lastMarkText =
+    lastMark &&
+    t('videoMarking.lastMark', {
+      name: getTagAppearance(tags.find(({ id }) => id === lastMark.tagId)).name,
+      time: formatPreciseOffset(lastMark.offsetMs),
+    });
+  useAnnouncement(lastMarkText);
 
   // The position is taken at touch-down and stored at release, since a touch can become a scroll.
   function rememberPosition(): void {
@@ -68,21 +76,8 @@ export default function MarkButtons({
         <AppText variant="display" color="onMark">
           {t('videoMarking.mark')}
         </AppText>
-        <AppText
-          variant="caption"
-          color="onMark"
-          aria-live="polite"
-          isTabular
-          isCentered
-        >
-          {lastMark
-            ? t('videoMarking.lastMark', {
-                name: getTagAppearance(
-                  tags.find(({ id }) => id === lastMark.tagId),
-                ).name,
-                time: formatPreciseOffset(lastMark.offsetMs),
-              })
-            : t('videoMarking.hint')}
+        <AppText variant="caption" color="onMark" isTabular isCentered>
+          {lastMarkText ?? t('videoMarking.hint')}
         </AppText>
       </Touchable>
       <View style={styles.tags}>

@@ -14,6 +14,7 @@ import { useUndoMark, useVideoMarker } from '../../hooks/useVideoMarker';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
 import { spacing } from '../../theme';
+import { listUncheckedVideos } from '../../videos/coverage';
 import type { VideoRef } from '../../videos/model';
 import MarkButtons from './MarkButtons';
 import RecentMarks from './RecentMarks';
@@ -49,12 +50,15 @@ export default function VideoMarker({
     addedMarkIds.find(id => markById.has(id)) ?? '',
   );
 
-  // Marks made on a video are aligned with it, so step 3 is only kept for going back.
-  function openClips(): void {
+  // Marks made on a video are aligned with it, so step 3 stays below the clips unless a video needs a check.
+  function openNextStep(): void {
     const params = { reelId: reel.id };
-    editReel(current => setReelStep(current, 4));
+    const isAligned = listUncheckedVideos(videos, session, marks).length === 0;
+    editReel(current => setReelStep(current, isAligned ? 4 : 3));
     navigation.dispatch(StackActions.replace('ReelAlign', params));
-    navigation.navigate('ReelClips', params);
+    if (isAligned) {
+      navigation.navigate('ReelClips', params);
+    }
   }
 
   return (
@@ -80,7 +84,7 @@ export default function VideoMarker({
               : t('videoMarking.continueWithCount', { count: marks.length })
           }
           disabled={marks.length === 0}
-          onPress={openClips}
+          onPress={openNextStep}
         />
       }
     >

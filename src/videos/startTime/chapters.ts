@@ -5,12 +5,18 @@ import type { Evidence } from './Evidence';
 const MIN_FULL_CHAPTER_RATIO = 0.95;
 
 interface ChapterFile {
+  fileName: string;
   chapter: Chapter | null;
   durationMs: number | null;
 }
 
 function getDurationMs({ durationMs }: ChapterFile): number {
   return durationMs ?? 0;
+}
+
+/** Android's picker names a file by its media id, which grows as files are copied to the phone. */
+function compareMediaIds(first: ChapterFile, second: ChapterFile): number {
+  return parseInt(first.fileName, 10) - parseInt(second.fileName, 10) || 0;
 }
 
 /** GXccnnnn and GHccnnnn count from 01. GPccnnnn follows GOPRnnnn. */
@@ -53,13 +59,13 @@ export function computeChapterOffsetMs(
   const fullDurationMs = Math.max(...siblings.map(getDurationMs));
   const isShort = (sibling: ChapterFile) =>
     getDurationMs(sibling) < fullDurationMs * MIN_FULL_CHAPTER_RATIO;
-  const pickOrder = [
-    ...siblings.filter(sibling => !isShort(sibling)),
+  const estimatedOrder = [
+    ...siblings.filter(sibling => !isShort(sibling)).sort(compareMediaIds),
     ...siblings.filter(isShort),
   ];
   const earlierChapters =
     index === null
-      ? pickOrder.slice(0, pickOrder.indexOf(file))
+      ? estimatedOrder.slice(0, estimatedOrder.indexOf(file))
       : Array.from({ length: index }, (_, earlierIndex) =>
           siblings.find(({ chapter }) => chapter?.index === earlierIndex),
         );

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { StartTimeSource } from '../model';
 import { getTag, type Evidence } from './Evidence';
 import { computeGpsStart } from './gpsStart';
@@ -9,11 +10,10 @@ import {
   parseZonedTime,
 } from './parseTimes';
 
-export const MINUTE_MS = 60_000;
 /** A phone names a file up to this long before its first frame. */
 export const MAX_NAME_LEAD_MS = 5000;
-const UTC_OFFSET_STEP_MS = 15 * MINUTE_MS;
-const MAX_UTC_OFFSET_MS = 14 * 60 * MINUTE_MS;
+const UTC_OFFSET_STEP_MS = 15 * millisecondsInMinute;
+const MAX_UTC_OFFSET_MS = 14 * 60 * millisecondsInMinute;
 
 /** The start time that each source gives. The keys are in order of evidence, best first. */
 export type Readings = Record<StartTimeSource, number | null>;
@@ -31,7 +31,7 @@ export function computeReadings(
   chapterOffsetMs: number,
 ): Readings {
   const convertWallTime = (wallTimeMs: number | null) =>
-    addToTime(wallTimeMs, -utcOffsetMinutes * MINUTE_MS);
+    addToTime(wallTimeMs, -utcOffsetMinutes * millisecondsInMinute);
   const headerTimeMs = filterPlausibleTime(evidence.headerTimeMs);
   const headerStartMs = addToTime(headerTimeMs, chapterOffsetMs);
   const headerEndMs = addToTime(headerTimeMs, -(evidence.durationMs ?? 0));
@@ -69,7 +69,7 @@ export function inferUtcOffsetMinutes(evidence: Evidence): number | null {
       Math.abs(offsetMs) <= MAX_UTC_OFFSET_MS &&
       Math.abs(differenceMs - offsetMs) <= MAX_NAME_LEAD_MS
     ) {
-      return offsetMs / MINUTE_MS;
+      return offsetMs / millisecondsInMinute;
     }
   }
   return null;

@@ -1,11 +1,12 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { StartTimeCandidate, StartTimeSource } from '../model';
 import { createCameraId, detectCameraFamily } from './cameraFamily';
 import type { Evidence } from './Evidence';
 import { FAMILY_RULES } from './familyRules';
-import { computeReadings, inferUtcOffsetMinutes, MINUTE_MS } from './readings';
+import { computeReadings, inferUtcOffsetMinutes } from './readings';
 
 /** A camera's clock is taken to be wrong by up to this much before another reading is tried. */
-const MAX_CLOCK_ERROR_MS = 20 * MINUTE_MS;
+const MAX_CLOCK_ERROR_MS = 20 * millisecondsInMinute;
 
 export interface StartTimeContext {
   /** Null when the videos come first and the session is made from them. */
