@@ -6,7 +6,10 @@ import VisualEffectBlurLayer from '../../src/native/VisualEffectBlurLayer';
 describe('VisualEffectBlurLayer', () => {
   it('passes blurRadius to a native view above the children', async () => {
     await render(
-      <VisualEffectBlurLayer blurRadius={makeMutable(12)}>
+      <VisualEffectBlurLayer
+        size={{ width: 320, height: 180 }}
+        blurRadius={makeMutable(12)}
+      >
         <Text>Player</Text>
       </VisualEffectBlurLayer>,
     );

@@ -82,7 +82,11 @@ describe('inclusion', () => {
       marks: createMarksAt(20, 130),
       reel: { videoRefIds: ['video-1', 'video-2'] },
     });
-    await expectText('second-half.mp4');
+    expect(
+      await screen.findByRole('button', {
+        name: /^Untagged at 00:10 in second-half/,
+      }),
+    ).toHaveTextContent(/second-half\.mp4/);
   });
 
   it('leads back to step 3 when no mark is covered', async () => {
@@ -163,6 +167,9 @@ describe('the reel', () => {
   it('calls the preview of Blur approximate on a device that cannot blur', async () => {
     await openClipsStep({ services: createTestServices({ BlurLayer: null }) });
     await pressButton(/^Transition after Goal/);
+    expect(
+      await screen.findByRole('radio', { name: 'Blur' }),
+    ).toHaveTextContent(/Approx\./);
     await expectText(/preview of Blur is approximate/);
   });
 

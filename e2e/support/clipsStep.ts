@@ -6,6 +6,8 @@ export async function openClipsStep(
   preview: Preview,
   sessionName = 'Sunday five-a-side',
 ): Promise<void> {
+  // The sample marks need the starter tags, which are stored before Home appears.
+  await preview.getButton('New Highlight Reel').waitFor();
   await preview.loadSampleData();
   await preview.pressButton('New Highlight Reel');
   await preview.pressButton(new RegExp(sessionName));

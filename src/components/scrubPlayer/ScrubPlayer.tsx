@@ -14,6 +14,7 @@ import Video, { type VideoRef as PlayerRef } from 'react-native-video';
 import { useServices } from '../../context/ServicesContext';
 import { createStylesHook, radius, spacing } from '../../theme';
 import { clamp } from '../../utils/clamp';
+import { createPlayerSource } from '../../utils/createPlayerSource';
 import { formatPreciseOffset } from '../../utils/formatOffset';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -95,7 +96,7 @@ function Player({
   const isPlaying = usePlaybackState(controller, 'isPlaying');
   const rate = usePlaybackState(controller, 'rate');
   const source = useMemo(
-    () => ({ uri: videoLibrary.getPlaybackUri(controller.assetUri) }),
+    () => createPlayerSource(videoLibrary.getPlaybackUri(controller.assetUri)),
     [controller, videoLibrary],
   );
   useEffect(() => () => controller.detachPlayer(), [controller]);

@@ -1,5 +1,6 @@
 export const reelClips = {
   total: '{{clips}} · {{duration}}',
+  stackedTotal: '{{clips}}\n{{duration}}',
   preview: {
     time: '{{position}} / {{duration}}',
     position: 'Position in the reel',
@@ -43,6 +44,7 @@ export const reelClips = {
   },
   clip: {
     label: '{{tag}} at {{time}}',
+    labelWithVideo: '{{tag}} at {{time}} in {{fileName}}',
     include: 'Include {{clip}}',
     range: '{{start}}–{{end}} · {{duration}} s',
     moreMarks: '+{{count}}',
@@ -65,6 +67,7 @@ export const reelClips = {
     join: 'Transition after {{clip}}: {{name}}',
     applyToAll: 'Apply to all',
     appliedToAll: 'Used for all',
+    approximate: 'Approx.',
     approximateBlur:
       'On this phone the preview of Blur is approximate. The exported reel has the full effect.',
     names: {

@@ -11,7 +11,6 @@ import Button from '../../components/Button';
 import WizardFrame from '../../components/WizardFrame';
 import { computeReelDurationMs } from '../../reels/clipQueries';
 import { setReelStep } from '../../reels/edits';
-import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/formatOffset';
 import HeaderButton from './HeaderButton';
 import type { ClipEditor } from './useClipEditor';
@@ -82,9 +81,9 @@ export default function ClipsFrame({
             color="onSurfaceVariant"
             isTabular
             aria-live="polite"
-            style={[styles.total, isShort && styles.wrappedTotal]}
+            style={styles.total}
           >
-            {t('reelClips.total', {
+            {t(isShort ? 'reelClips.stackedTotal' : 'reelClips.total', {
               clips: t('common.clipCount', { count: includedClips.length }),
               duration: formatDuration(computeReelDurationMs(clips)),
             })}
@@ -100,7 +99,5 @@ export default function ClipsFrame({
 }
 
 const styles = StyleSheet.create({
-  total: { marginRight: 12 },
-  // Wraps before it would shorten the title.
-  wrappedTotal: { maxWidth: 92, marginRight: spacing.sm, textAlign: 'right' },
+  total: { marginRight: 12, textAlign: 'right' },
 });

@@ -32,9 +32,17 @@ export default function ClipsStep({
   const [joinMarkId, setJoinMarkId] = useState<string | null>(null);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const screenRef = useRef<ComponentRef<typeof View>>(null);
+  const stageRef = useRef<ComponentRef<typeof View>>(null);
   const [playerBottom, setPlayerBottom] = useState(0);
   // Fixed while a sheet is open, because the sheet slides off screen when its top inset changes.
   const [sheetTop, setSheetTop] = useState(0);
+
+  const measurePlayerBottom = () =>
+    screenRef.current &&
+    stageRef.current?.measureLayout(
+      screenRef.current,
+      (_x, y, _width, height) => setPlayerBottom(y + height),
+    );
 
   const openSheet = useCallback(
     (name: SheetName) => {
@@ -56,13 +64,9 @@ export default function ClipsStep({
 
   const renderContent = (bottomInset: number) => (
     <>
-      <PreviewPanel
-        editor={editor}
-        problem={problem}
-        screenRef={screenRef}
-        onPlayerBottomChange={setPlayerBottom}
-      />
-      <View style={styles.fill}>
+      <PreviewPanel editor={editor} problem={problem} stageRef={stageRef} />
+      {/* The list's height changes whenever the player moves or is resized. */}
+      <View onLayout={measurePlayerBottom} style={styles.fill}>
         <ClipList
           editor={editor}
           actions={actions}

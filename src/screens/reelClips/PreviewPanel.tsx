@@ -1,10 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useRef,
-  type ComponentRef,
-  type ReactElement,
-  type RefObject,
-} from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
@@ -30,17 +25,15 @@ import { usePlaybackProblem } from './usePlaybackProblem';
 interface PreviewPanelProps {
   editor: ClipEditor;
   problem: Problem | null;
-  screenRef: RefObject<ComponentRef<typeof View> | null>;
-  /** Receives the distance from the top of the screen to the player's bottom edge. */
-  onPlayerBottomChange: (playerBottom: number) => void;
+  /** Receives the view of the player. */
+  stageRef: Ref<ComponentRef<typeof View>>;
 }
 
 /** The player, with the clip bar and the mute button below it. */
 export default function PreviewPanel({
   editor,
   problem,
-  screenRef,
-  onPlayerBottomChange,
+  stageRef,
 }: PreviewPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,7 +41,6 @@ export default function PreviewPanel({
   const isFocused = useIsFocused();
   const appFrame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const stageRef = useRef<ComponentRef<typeof View>>(null);
   const playback = usePlaybackProblem(editor);
 
   const outputSize = computeOutputSize(plan, {
@@ -61,13 +53,6 @@ export default function PreviewPanel({
     <View>
       <View
         ref={stageRef}
-        onLayout={() =>
-          screenRef.current &&
-          stageRef.current?.measureLayout(
-            screenRef.current,
-            (_x, y, _width, height) => onPlayerBottomChange(y + height),
-          )
-        }
         style={[
           styles.stage,
           !shownProblem && reel.scaleMode === 'fill' && styles.blackStage,

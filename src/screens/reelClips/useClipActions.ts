@@ -46,10 +46,16 @@ export function useClipActions(
     const getVideo = (clip: Clip) => getClipVideo(clip, videos);
 
     const getClipLabel = (clip: Clip) =>
-      t('reelClips.clip.label', {
-        tag: getTag(clip.tagId).name,
-        time: formatOffset(clip.marks[0].positionMs),
-      });
+      t(
+        videos.length > 1
+          ? 'reelClips.clip.labelWithVideo'
+          : 'reelClips.clip.label',
+        {
+          fileName: getVideo(clip).fileName,
+          tag: getTag(clip.tagId).name,
+          time: formatOffset(clip.marks[0].positionMs),
+        },
+      );
 
     const showClipFrame = (clip: Clip, positionMs: number) => {
       if (width === undefined || height === undefined) {

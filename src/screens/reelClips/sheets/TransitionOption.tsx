@@ -36,6 +36,8 @@ interface TransitionOptionProps {
   incomingFrame: VideoFrame;
   width: number;
   isSelected: boolean;
+  /** The preview of this transition differs from the export. */
+  isApproximate: boolean;
   onPress: () => void;
 }
 
@@ -46,6 +48,7 @@ export default function TransitionOption({
   incomingFrame,
   width,
   isSelected,
+  isApproximate,
   onPress,
 }: TransitionOptionProps): ReactElement {
   const { t } = useTranslation();
@@ -81,11 +84,22 @@ export default function TransitionOption({
           <StillLayer values={outgoing} {...size} {...outgoingFrame} />
           <StillLayer values={incoming} {...size} {...incomingFrame} />
           <View style={styles.badge}>
-            <Icon
-              name={TRANSITION_ICONS[transitionId]}
-              size={12}
-              color="onVideo"
-            />
+            {isApproximate ? (
+              <AppText
+                variant="caption"
+                color="onVideo"
+                maxFontSizeMultiplier={1.3}
+                style={styles.badgeText}
+              >
+                {t('reelClips.transition.approximate')}
+              </AppText>
+            ) : (
+              <Icon
+                name={TRANSITION_ICONS[transitionId]}
+                size={12}
+                color="onVideo"
+              />
+            )}
           </View>
         </View>
       </View>
@@ -114,6 +128,7 @@ const useStyles = createStylesHook(colors =>
     },
     selectedRing: { borderColor: colors.primary },
     frame: { overflow: 'hidden', borderRadius: FRAME_RADIUS },
+    badgeText: { marginVertical: -3, paddingHorizontal: 3 },
     badge: {
       position: 'absolute',
       left: 3,

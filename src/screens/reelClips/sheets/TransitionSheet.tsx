@@ -91,6 +91,7 @@ export default function TransitionSheet({
               incomingFrame={getMarkFrame(nextClip)}
               width={optionWidth}
               isSelected={transitionId === clip.transitionId}
+              isApproximate={transitionId === 'blur' && BlurLayer === null}
               onPress={() => chooseTransition(transitionId)}
             />
           ))}
