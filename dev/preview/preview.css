@@ -46,6 +46,11 @@ body {
   user-select: none;
 }
 
+/* A browser scrolls even a hidden overflow to reach a control, which displaces a sheet that is sliding in. */
+.phone [style*='overflow'][style*='hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 .phone * {
   scrollbar-width: none;
 }

@@ -54,12 +54,14 @@ test('tags', async ({ page, preview, capture }) => {
 });
 
 test('tags loading and unreadable', async ({ page, preview, capture }) => {
-  await restartWithReadFault(page, keyNames.tags, 'suspend');
+  await restartWithReadFault(page, keyNames.tags, 'fail');
+  await preview.getButton('Tags').waitFor();
+  // The startup reads the tags too, so only a later read can be suspended.
+  await preview.setFault('Suspend reads');
   await preview.pressButton('Tags');
   await capture('tags-loading');
 
-  await restartWithReadFault(page, keyNames.tags, 'fail');
-  await preview.pressButton('Tags');
+  await preview.setFault('Suspend reads', false);
   await preview.getButton('Retry').waitFor();
   await capture('tags-read-error');
 });

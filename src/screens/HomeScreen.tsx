@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import FloatingButton, {
-  FLOATING_BUTTON_CLEARANCE,
-} from '../components/FloatingButton';
+import { FLOATING_BUTTON_CLEARANCE } from '../components/FloatingButton';
+import NewSessionButton from '../components/NewSessionButton';
 import Screen from '../components/Screen';
 import { usePauseBeneathMarking } from '../hooks/usePauseBeneathMarking';
 import { useLatestDraft } from '../hooks/useReels';
@@ -23,14 +21,10 @@ import StorageNotices from './home/StorageNotices';
 export default function HomeScreen({
   navigation,
 }: ScreenProps<'Home'>): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const overview = useSessionOverview(usePauseBeneathMarking());
   const { data: draft } = useLatestDraft();
   const recordingSessions = overview.data?.recordingSessions ?? [];
-  const isPhoneRecording = recordingSessions.some(
-    ({ session }) => session.source === 'phone',
-  );
 
   function openRecording(session: Session): void {
     if (session.source === 'phone') {
@@ -61,14 +55,7 @@ export default function HomeScreen({
         {draft && <DraftCard reel={draft} />}
         <RecentSessions overview={overview} />
       </ScrollView>
-      <FloatingButton
-        label={
-          isPhoneRecording ? t('home.resumeSession') : t('home.newSession')
-        }
-        icon="record"
-        variant="mark"
-        onPress={() => navigation.navigate('Marking')}
-      />
+      <NewSessionButton entries={recordingSessions} />
     </Screen>
   );
 }

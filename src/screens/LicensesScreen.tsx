@@ -16,7 +16,7 @@ export default function LicensesScreen(): ReactElement {
     (typeof licenses)[number] | null
   >(null);
   return (
-    <Screen header={<ScreenHeader title={t('settings.licenses')} />}>
+    <Screen header={<ScreenHeader title={t('settings.licensesTitle')} />}>
       <ScreenScrollView>
         {licenses.map(license => (
           <Touchable key={license.name} onPress={() => setOpenLicense(license)}>

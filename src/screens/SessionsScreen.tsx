@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
-import FloatingButton from '../components/FloatingButton';
+import NewSessionButton from '../components/NewSessionButton';
 import ReadError from '../components/ReadError';
 import Screen from '../components/Screen';
 import { SESSION_CARD_HEIGHT } from '../components/SessionCard';
@@ -42,10 +42,6 @@ export default function SessionsScreen({
   const matches = useMemo(
     () => searchSessions(entries ?? [], deferredQuery),
     [deferredQuery, entries],
-  );
-  const isPhoneRecording = entries?.some(
-    ({ session }) =>
-      session.source === 'phone' && session.state === 'recording',
   );
 
   useAndroidBack(selection.isSelecting, selection.stopSelecting);
@@ -99,14 +95,7 @@ export default function SessionsScreen({
       }
     >
       {renderContent()}
-      {!selection.isSelecting && (
-        <FloatingButton
-          label={t(isPhoneRecording ? 'home.resumeSession' : 'home.newSession')}
-          icon="record"
-          variant="mark"
-          onPress={() => navigation.navigate('Marking')}
-        />
-      )}
+      {!selection.isSelecting && <NewSessionButton entries={entries} />}
       {deletion.confirmationSheet}
     </Screen>
   );

@@ -20,6 +20,12 @@ import TagEditorSheet from './tags/TagEditorSheet';
 import TagList from './tags/TagList';
 import { TAG_ROW_HEIGHT } from './tags/TagRow';
 
+/** The summary line and the starter tags. */
+const SKELETON_HEIGHTS = [
+  24,
+  ...Array<number>(MAX_WATCH_TAG_COUNT).fill(TAG_ROW_HEIGHT),
+];
+
 type OpenSheet = { type: 'editor'; tag?: Tag } | { type: 'delete'; tag: Tag };
 
 export default function TagsScreen(): ReactElement {
@@ -38,11 +44,7 @@ export default function TagsScreen(): ReactElement {
       return <ReadError onRetry={tagsQuery.refetch} />;
     }
     if (tagsQuery.isPending) {
-      return (
-        <Skeleton
-          heights={Array<number>(MAX_WATCH_TAG_COUNT).fill(TAG_ROW_HEIGHT)}
-        />
-      );
+      return <Skeleton heights={SKELETON_HEIGHTS} />;
     }
     if (tags.length === 0) {
       return (

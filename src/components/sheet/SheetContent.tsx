@@ -41,7 +41,7 @@ export default function SheetContent({
   useAnnouncement(title);
 
   // The keyboard shortens a tall sheet, and iOS leaves the focused field below its new edge.
-  function revealFocusedField(): void {
+  function scrollToFocusedField(): void {
     if (dialogRef.current) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         dialogRef.current,
@@ -58,7 +58,7 @@ export default function SheetContent({
     <BottomSheetScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
+      onLayout={scrollToFocusedField}
     >
       <View
         ref={dialogRef}

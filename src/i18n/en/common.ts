@@ -15,6 +15,7 @@ export const common = {
   pause: 'Pause',
   loading: 'Loading',
   openSettings: 'Open settings',
+  tag: 'Tag',
   untagged: 'Untagged',
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',

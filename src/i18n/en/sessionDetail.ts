@@ -47,7 +47,6 @@ export const sessionDetail = {
     earlier: '1 second earlier',
     later: '1 second later',
     invalidTime: 'Enter a time from 00:00.0 to {{end}}.',
-    tag: 'Tag',
     note: 'Note',
     notePlaceholder: 'What happened?',
     delete: 'Delete mark',

@@ -35,6 +35,7 @@ export const settings = {
   about: 'About',
   version: 'Version',
   licenses: 'Open-source licenses',
+  licensesTitle: 'Licenses',
   deleteAll: {
     action: 'Delete all data',
     title: 'Delete all data?',

@@ -45,7 +45,7 @@ export default function TapFeedback({
   const deleteMark = useDeleteMark();
   const updateMark = useUpdateMark().mutateAsync;
   const [lastMark, setLastMark] = useState<Mark | null>(null);
-  const [notedMark, setNotedMark] = useState<Mark | null>(null);
+  const [editedMark, setEditedMark] = useState<Mark | null>(null);
 
   useEffect(
     () =>
@@ -126,7 +126,7 @@ export default function TapFeedback({
             },
             {
               label: t(lastMark.note ? 'marking.editNote' : 'marking.addNote'),
-              onPress: () => setNotedMark(lastMark),
+              onPress: () => setEditedMark(lastMark),
             },
           ]}
         />
@@ -148,18 +148,18 @@ export default function TapFeedback({
   return (
     <>
       {renderFeedback()}
-      {notedMark && (
+      {editedMark && (
         <TextEditSheet
           title={t('marking.noteTitle', {
-            offset: formatPreciseOffset(notedMark.offsetMs),
+            offset: formatPreciseOffset(editedMark.offsetMs),
           })}
           label={t('sessionDetail.mark.note')}
           placeholder={t('sessionDetail.mark.notePlaceholder')}
-          initialText={notedMark.note}
+          initialText={editedMark.note}
           maxLength={MAX_NOTE_LENGTH}
           isMultiline
-          saveText={note => saveNote(notedMark, note)}
-          onClose={() => setNotedMark(null)}
+          saveText={note => saveNote(editedMark, note)}
+          onClose={() => setEditedMark(null)}
         />
       )}
     </>

@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import ChoiceChip from '../../components/ChoiceChip';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
 import SheetTextField from '../../components/SheetTextField';
+import TagPicker from '../../components/TagPicker';
 import { useAddMark, useUpdateMark } from '../../hooks/useMarks';
 import { useSessionTiming } from '../../hooks/useSessionTiming';
-import { useTagAppearance } from '../../hooks/useTagAppearance';
 import { MAX_NOTE_LENGTH, type Mark } from '../../sessions/model';
 import type { SessionSummary } from '../../sessions/store';
 import type { Tag } from '../../tags/model';
-import { spacing } from '../../theme';
 import OffsetField from './OffsetField';
 import { useDeleteMarkWithUndo } from './useDeleteMarkWithUndo';
 
@@ -34,21 +31,22 @@ export default function MarkSheet({
   onClose,
 }: MarkSheetProps): ReactElement {
   const { t } = useTranslation();
-  const getAppearance = useTagAppearance();
   const { durationMs } = useSessionTiming(entry);
   const addMark = useAddMark();
   const updateMark = useUpdateMark();
   const deleteMark = useDeleteMarkWithUndo();
-  const [initial] = useState(
+  const [initialValues] = useState(
     mark ?? {
       offsetMs: entry.session.state === 'recording' ? durationMs : 0,
       tagId: defaultTagId,
       note: '',
     },
   );
-  const [offsetMs, setOffsetMs] = useState<number | null>(initial.offsetMs);
-  const [tagId, setTagId] = useState(initial.tagId);
-  const [note, setNote] = useState(initial.note);
+  const [offsetMs, setOffsetMs] = useState<number | null>(
+    initialValues.offsetMs,
+  );
+  const [tagId, setTagId] = useState(initialValues.tagId);
+  const [note, setNote] = useState(initialValues.note);
   const save = mark ? updateMark : addMark;
 
   function handleSave(): void {
@@ -90,9 +88,9 @@ export default function MarkSheet({
       isBusy={save.isPending}
       hasWriteFailed={save.isError}
       isDismissible={
-        offsetMs === initial.offsetMs &&
-        tagId === initial.tagId &&
-        note === initial.note
+        offsetMs === initialValues.offsetMs &&
+        tagId === initialValues.tagId &&
+        note === initialValues.note
       }
     >
       <OffsetField
@@ -100,25 +98,7 @@ export default function MarkSheet({
         durationMs={durationMs}
         onChange={setOffsetMs}
       />
-      <View
-        role="radiogroup"
-        aria-label={t('sessionDetail.mark.tag')}
-        style={styles.tags}
-      >
-        {[...tags, null].map(tag => {
-          const { name, colorHex } = getAppearance(tag);
-          const optionId = tag?.id ?? null;
-          return (
-            <ChoiceChip
-              key={optionId}
-              label={name}
-              colorHex={colorHex}
-              isSelected={optionId === tagId}
-              onPress={() => setTagId(optionId)}
-            />
-          );
-        })}
-      </View>
+      <TagPicker tags={tags} selectedTagId={tagId} onChange={setTagId} />
       <SheetTextField
         label={t('sessionDetail.mark.note')}
         placeholder={t('sessionDetail.mark.notePlaceholder')}
@@ -130,12 +110,3 @@ export default function MarkSheet({
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginVertical: -spacing.xs,
-  },
-});

@@ -33,7 +33,7 @@ export default function Timeline({
   const isMotionReduced = useReducedMotion();
   const tagById = new Map<string | null, Tag>(tags.map(tag => [tag.id, tag]));
 
-  const revealAddedMark = useEffectEvent(() => {
+  const scrollToAddedMark = useEffectEvent(() => {
     const index = marks.findIndex(({ id }) => id === addedMarkId);
     // A live session must not move the list under its reader at each tap.
     if (index >= 0 && session.state === 'ended') {
@@ -44,7 +44,7 @@ export default function Timeline({
       });
     }
   });
-  useEffect(() => revealAddedMark(), [addedMarkId]);
+  useEffect(() => scrollToAddedMark(), [addedMarkId]);
 
   return (
     <FlashList

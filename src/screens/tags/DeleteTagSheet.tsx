@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import ChoiceChip from '../../components/ChoiceChip';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import { useTagAppearance } from '../../hooks/useTagAppearance';
+import TagPicker from '../../components/TagPicker';
 import { useDeleteTag } from '../../hooks/useTags';
 import type { Tag } from '../../tags/model';
-import { spacing } from '../../theme';
 
 interface DeleteTagSheetProps {
   tag: Tag;
@@ -23,10 +20,8 @@ export default function DeleteTagSheet({
   onClose,
 }: DeleteTagSheetProps): ReactElement {
   const { t } = useTranslation();
-  const getTagAppearance = useTagAppearance();
   const deleteTag = useDeleteTag();
   const [replacementTagId, setReplacementTagId] = useState<string | null>(null);
-  const replacements = [null, ...tags.filter(({ id }) => id !== tag.id)];
   return (
     <ConfirmSheet
       isOpen
@@ -49,26 +44,12 @@ export default function DeleteTagSheet({
       hasWriteFailed={deleteTag.isError}
     >
       {markCount !== 0 && (
-        <View role="radiogroup" style={styles.choices}>
-          {replacements.map(replacement => {
-            const { name, colorHex } = getTagAppearance(replacement);
-            const tagId = replacement?.id ?? null;
-            return (
-              <ChoiceChip
-                key={name}
-                label={name}
-                colorHex={colorHex}
-                isSelected={tagId === replacementTagId}
-                onPress={() => setReplacementTagId(tagId)}
-              />
-            );
-          })}
-        </View>
+        <TagPicker
+          tags={tags.filter(({ id }) => id !== tag.id)}
+          selectedTagId={replacementTagId}
+          onChange={setReplacementTagId}
+        />
       )}
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

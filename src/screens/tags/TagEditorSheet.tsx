@@ -119,7 +119,7 @@ export default function TagEditorSheet({
       />
       <TagOptions
         draft={draft}
-        hasRoomOnWatch={canPutTagOnWatch(tags, tag?.id)}
+        canPutOnWatch={canPutTagOnWatch(tags, tag?.id)}
         onChange={changeDraft}
       />
     </ConfirmSheet>

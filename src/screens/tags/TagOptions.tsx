@@ -10,13 +10,13 @@ import { DEFAULT_SETTINGS } from '../../settings/model';
 
 interface TagOptionsProps {
   draft: TagDraft;
-  hasRoomOnWatch: boolean;
+  canPutOnWatch: boolean;
   onChange: (changes: Partial<TagDraft>) => void;
 }
 
 export default function TagOptions({
   draft,
-  hasRoomOnWatch,
+  canPutOnWatch,
   onChange,
 }: TagOptionsProps): ReactElement {
   const { t } = useTranslation();
@@ -26,12 +26,12 @@ export default function TagOptions({
     <View>
       <SettingRow
         label={t('tags.onWatch')}
-        description={hasRoomOnWatch ? undefined : t('tags.watchLimit')}
+        description={canPutOnWatch ? undefined : t('tags.watchLimit')}
       >
         <Toggle
           label={t('tags.onWatch')}
           isOn={draft.onWatch}
-          isDisabled={!hasRoomOnWatch}
+          isDisabled={!canPutOnWatch}
           onChange={onWatch => onChange({ onWatch })}
         />
       </SettingRow>
