@@ -28,3 +28,11 @@ console.warn = (...values: unknown[]) => {
     printWarning(...values);
   }
 };
+
+// Queries and lists can still render between a test's end and the unmount, where no act() can wrap them.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true });
+});
+afterEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
