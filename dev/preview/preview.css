@@ -137,3 +137,14 @@ small {
   font: 16px Inter-SemiBold;
   text-align: center;
 }
+
+/* The web navigator hides covered screens with `display: none`, where FlashList measures
+   every row as 0 and renders them all. On a phone they keep their layout. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+
+  &,
+  & * {
+    visibility: hidden !important;
+  }
+}

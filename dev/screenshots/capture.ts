@@ -4,6 +4,7 @@ import { MIN_TARGET_SIZE } from '../../src/theme/metrics';
 import { expect, test as previewTest } from '../../e2e/support/preview';
 
 const ANIMATION_DURATION_MS = 700;
+const THUMBNAIL_INTERVAL_MS = 600;
 const PHONE_SELECTOR = '[data-testid="phone"]';
 
 /** Applies the system's text size setting, which react-native-web does not have. */
@@ -25,6 +26,16 @@ function scaleText(page: Page, textScale: number): Promise<void> {
   }, textScale);
 }
 
+/** Waits until no further frame appears. A missing video's thumbnails never load. */
+async function waitForThumbnails(page: Page): Promise<void> {
+  const images = page.locator(`${PHONE_SELECTOR} img`);
+  let previousCount = 0;
+  while (previousCount !== (await images.count())) {
+    previousCount = await images.count();
+    await page.waitForTimeout(THUMBNAIL_INTERVAL_MS);
+  }
+}
+
 function findSmallTargets(page: Page): Promise<string[]> {
   const roles = ['button', 'switch', 'radio', 'checkbox', 'slider'].map(
     role => `[role="${role}"]`,
@@ -36,7 +47,7 @@ function findSmallTargets(page: Page): Promise<string[]> {
         elements
           .filter(
             element =>
-              element.checkVisibility() &&
+              element.checkVisibility({ visibilityProperty: true }) &&
               Math.min(element.offsetWidth, element.offsetHeight) < minimumSize,
           )
           .map(
@@ -78,6 +89,7 @@ export const test = previewTest.extend<{
         (project.metadata.textScale as number | undefined) ?? 1,
       );
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await waitForThumbnails(page);
       await preview.phone.screenshot({
         path: `screenshots/${project.name.replace('screenshots-', '')}/${name}.png`,
       });

@@ -6,6 +6,7 @@ import type { ReelSource } from '../reels/clipWindows';
 import { deriveClips, type DerivedClips } from '../reels/deriveClips';
 import type { RenderPlan } from '../reels/RenderPlan';
 import { useMarks } from './useMarks';
+import { usePauseWhileCovered } from './usePauseWhileCovered';
 import { useReel } from './useReels';
 import { useSession } from './useSessions';
 import { useSessionVideos } from './useSessionVideos';
@@ -20,13 +21,14 @@ export type ReelSourceResult =
 
 /** A reel with its session, marks, tags and videos. `source` keeps its identity until one of them changes. */
 export function useReelSource(reelId: string): ReelSourceResult {
-  const reelQuery = useReel(reelId);
+  const subscription = usePauseWhileCovered();
+  const reelQuery = useReel(reelId, subscription);
   const reel = reelQuery.data;
   // No session has an empty id, so these read nothing until the reel has loaded.
   const sessionId = reel?.sessionId ?? '';
   const sessionQuery = useSession(sessionId);
   const marksQuery = useMarks(sessionId);
-  const videosQuery = useSessionVideos(sessionId);
+  const videosQuery = useSessionVideos(sessionId, subscription);
   const tagsQuery = useTags();
 
   const session = sessionQuery.data?.session;

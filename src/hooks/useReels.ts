@@ -10,12 +10,17 @@ import { openReelDraft } from '../operations/reelDrafts';
 import type { Reel } from '../reels/model';
 import { listReels, listUnfinishedReels, readReel } from '../reels/store';
 import { queryKeys } from './queryKeys';
+import type { SubscriptionOptions } from './usePauseWhileCovered';
 import { getUnsavedFields } from './useReelEditor';
 
 /** The stored reel, with the edits that are not stored yet. The data is null when the reel does not exist. */
-export function useReel(reelId: string): UseQueryResult<Reel | null> {
+export function useReel(
+  reelId: string,
+  options?: SubscriptionOptions,
+): UseQueryResult<Reel | null> {
   const { database } = useServices();
   return useQuery({
+    ...options,
     queryKey: queryKeys.reel(reelId),
     queryFn: async ({ client }) => {
       const reel = await database.read(reader => readReel(reader, reelId));
@@ -25,9 +30,12 @@ export function useReel(reelId: string): UseQueryResult<Reel | null> {
 }
 
 /** The unfinished reel that changed last, or null. A draft without a video has no work in it, and is skipped. */
-export function useLatestDraft(): UseQueryResult<Reel | null> {
+export function useLatestDraft(
+  options?: SubscriptionOptions,
+): UseQueryResult<Reel | null> {
   const { database } = useServices();
   return useQuery({
+    ...options,
     queryKey: queryKeys.unfinishedReels,
     queryFn: () =>
       database.read(async reader => {
@@ -43,9 +51,13 @@ export function useLatestDraft(): UseQueryResult<Reel | null> {
 }
 
 /** A session's reels in every state, the latest first. */
-export function useSessionReels(sessionId: string): UseQueryResult<Reel[]> {
+export function useSessionReels(
+  sessionId: string,
+  options?: SubscriptionOptions,
+): UseQueryResult<Reel[]> {
   const { database } = useServices();
   return useQuery({
+    ...options,
     queryKey: queryKeys.sessionReels(sessionId),
     queryFn: async () => {
       const reels = await database.read(reader => listReels(reader, sessionId));

@@ -2,7 +2,6 @@ import {
   useMutation,
   useQuery,
   type UseMutationResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
@@ -26,8 +25,7 @@ import {
 } from '../sessions/store';
 import { queryKeys } from './queryKeys';
 import { useMarkRecorder } from './useMarkRecorder';
-
-export type SubscriptionOptions = Pick<UseQueryOptions, 'notifyOnChangeProps'>;
+import type { SubscriptionOptions } from './usePauseWhileCovered';
 
 /** The session count, the last three sessions and the recording ones, at a constant cost. */
 export function useSessionOverview(

@@ -4,23 +4,29 @@ import { useMemo, type ReactElement } from 'react';
 import SheetProvider from '../components/sheet/SheetProvider';
 import SnackbarProvider from '../components/SnackbarProvider';
 import HomeScreen from '../screens/HomeScreen';
-import MarkingScreen from '../screens/MarkingScreen';
-import SessionDetailScreen from '../screens/SessionDetailScreen';
-import SessionsScreen from '../screens/SessionsScreen';
 import LicensesScreen from '../screens/LicensesScreen';
-import SettingsScreen from '../screens/SettingsScreen';
-import TagsScreen from '../screens/TagsScreen';
+import MarkingScreen from '../screens/MarkingScreen';
+import ReelAlignScreen from '../screens/ReelAlignScreen';
 import ReelClipsScreen from '../screens/ReelClipsScreen';
 import ReelExportScreen from '../screens/ReelExportScreen';
 import ReelSessionScreen from '../screens/ReelSessionScreen';
 import ReelVideoScreen from '../screens/ReelVideoScreen';
-import ReelAlignScreen from '../screens/ReelAlignScreen';
+import SessionDetailScreen from '../screens/SessionDetailScreen';
+import SessionsScreen from '../screens/SessionsScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import TagsScreen from '../screens/TagsScreen';
 import VideoMarkingScreen from '../screens/VideoMarkingScreen';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from './createNavigationTheme';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const screenOptions = {
+  headerShown: false,
+  // From iOS 26 the back swipe starts anywhere, and would compete with scrubbing, trimming and row swipes.
+  fullScreenGestureEnabled: false,
+};
 
 export default function RootNavigator(): ReactElement {
   const theme = useTheme();
@@ -29,7 +35,7 @@ export default function RootNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme}>
       <SnackbarProvider>
         <SheetProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={screenOptions}>
             <Stack.Screen name="Home" component={HomeScreen} />
             <Stack.Screen name="Sessions" component={SessionsScreen} />
             <Stack.Screen
@@ -47,17 +53,12 @@ export default function RootNavigator(): ReactElement {
             <Stack.Screen name="Tags" component={TagsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
-            <Stack.Screen
-              name="ReelClips"
-              component={ReelClipsScreen}
-              // From iOS 26 the back swipe starts anywhere, and would compete with trimming and cropping.
-              options={{ fullScreenGestureEnabled: false }}
-            />
-            <Stack.Screen name="ReelExport" component={ReelExportScreen} />
             <Stack.Screen name="ReelSession" component={ReelSessionScreen} />
             <Stack.Screen name="ReelVideo" component={ReelVideoScreen} />
-            <Stack.Screen name="ReelAlign" component={ReelAlignScreen} />
             <Stack.Screen name="VideoMarking" component={VideoMarkingScreen} />
+            <Stack.Screen name="ReelAlign" component={ReelAlignScreen} />
+            <Stack.Screen name="ReelClips" component={ReelClipsScreen} />
+            <Stack.Screen name="ReelExport" component={ReelExportScreen} />
           </Stack.Navigator>
         </SheetProvider>
       </SnackbarProvider>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BUTTON_CLEARANCE } from '../components/FloatingButton';
 import NewSessionButton from '../components/NewSessionButton';
 import Screen from '../components/Screen';
-import { usePauseBeneathMarking } from '../hooks/usePauseBeneathMarking';
+import { usePauseWhileCovered } from '../hooks/usePauseWhileCovered';
 import { useLatestDraft } from '../hooks/useReels';
 import { useSessionOverview } from '../hooks/useSessions';
 import type { ScreenProps } from '../navigation/types';
@@ -22,8 +22,9 @@ export default function HomeScreen({
   navigation,
 }: ScreenProps<'Home'>): ReactElement {
   const insets = useSafeAreaInsets();
-  const overview = useSessionOverview(usePauseBeneathMarking());
-  const { data: draft } = useLatestDraft();
+  const subscription = usePauseWhileCovered();
+  const overview = useSessionOverview(subscription);
+  const { data: draft } = useLatestDraft(subscription);
   const recordingSessions = overview.data?.recordingSessions ?? [];
 
   function openRecording(session: Session): void {

@@ -9,6 +9,7 @@ import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import Skeleton from '../components/Skeleton';
 import { useTimelineMarks } from '../hooks/useMarks';
+import { usePauseWhileCovered } from '../hooks/usePauseWhileCovered';
 import { useSessionReels } from '../hooks/useReels';
 import { useSession } from '../hooks/useSessions';
 import { useTags } from '../hooks/useTags';
@@ -34,7 +35,7 @@ export default function SessionDetailScreen({
     marks.isPlaceholderData ? undefined : marks.data,
   );
   const tags = useTags();
-  const reels = useSessionReels(sessionId);
+  const reels = useSessionReels(sessionId, usePauseWhileCovered());
   const failedQueries = [entry, marks, tags, reels].filter(
     query => query.isError,
   );

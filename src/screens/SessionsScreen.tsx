@@ -9,7 +9,7 @@ import { SESSION_CARD_HEIGHT } from '../components/SessionCard';
 import { useSessionDeletion } from '../components/sessionDeletion/useSessionDeletion';
 import Skeleton from '../components/Skeleton';
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { usePauseBeneathMarking } from '../hooks/usePauseBeneathMarking';
+import { usePauseWhileCovered } from '../hooks/usePauseWhileCovered';
 import { useSessions } from '../hooks/useSessions';
 import type { ScreenProps } from '../navigation/types';
 import { MIN_TARGET_SIZE, spacing } from '../theme';
@@ -33,7 +33,7 @@ export default function SessionsScreen({
   navigation,
 }: ScreenProps<'Sessions'>): ReactElement {
   const { t } = useTranslation();
-  const sessions = useSessions(usePauseBeneathMarking());
+  const sessions = useSessions(usePauseWhileCovered());
   const entries = sessions.data;
   const selection = useSelection(entries);
   const deletion = useSessionDeletion(selection.stopSelecting);
