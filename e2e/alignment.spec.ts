@@ -1,9 +1,8 @@
-import {
-  createCameraFile,
-  dragScrubber,
-  openSessionStep,
-} from './support/cameraFiles';
+import { createCameraFile } from './support/cameraFiles';
+import { getSlider } from './support/controls';
+import { dragBy } from './support/gestures';
 import { expect, test, type Preview } from './support/preview';
+import { openSessionStep } from './support/reelWizard';
 
 /** The filmstrip's scale. */
 const PIXELS_PER_SECOND = 18;
@@ -38,7 +37,7 @@ test('scrubbing to a mark corrects a wrong camera clock', async ({
 }) => {
   await openAlignStep(preview);
 
-  await dragScrubber(preview, 'Filmstrip', -7 * PIXELS_PER_SECOND);
+  await dragBy(getSlider(preview, 'Filmstrip'), -7 * PIXELS_PER_SECOND);
   await expectPlayerTime(preview, 20);
   await preview.pressButton('This frame is the mark');
 
@@ -51,7 +50,7 @@ test('the coarse scrubber reaches any part of the video', async ({
   preview,
 }) => {
   await openAlignStep(preview);
-  await dragScrubber(preview, 'Position in the whole video', 0);
+  await dragBy(getSlider(preview, 'Position in the whole video'), 0);
   await expectPlayerTime(preview, 60);
 });
 
@@ -69,7 +68,7 @@ test('marks made while watching a video become clips', async ({ preview }) => {
   await preview.pressButton(/New Highlight Reel/);
   await preview.pressButton('Start from a video');
   await preview.pickSampleMatch();
-  await dragScrubber(preview, 'Position in the whole video', 0);
+  await dragBy(getSlider(preview, 'Position in the whole video'), 0);
   await preview.pressButton('Mark as Goal');
   await expect(preview.getVisibleText('Last: Goal at 01:00.0')).toBeVisible();
 

@@ -1,5 +1,5 @@
-import { openClipsStep } from './support/clipsStep';
 import { expect, test } from './support/preview';
+import { openClipsStep } from './support/reelWizard';
 
 test('a 360 x 640 screen shows two whole clips', async ({ page, preview }) => {
   await page.goto('/?size=360x640');

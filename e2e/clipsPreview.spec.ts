@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
-import {
-  chooseOption,
-  closeSheet,
-  dragBy,
-  getSlider,
-  openClipsStep,
-  seekToFirstJoin,
-} from './support/clipsStep';
+import { chooseOption, closeSheet, getSlider } from './support/controls';
+import { dragBy } from './support/gestures';
 import { expect, test, type Preview } from './support/preview';
+import { openClipsStep, seekToFirstJoin } from './support/reelWizard';
 
 /** The sample's pitch has a green level of about 140, and a half-faded frame half of that. */
 const MIN_GREEN_LEVEL = 110;

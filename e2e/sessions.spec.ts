@@ -1,11 +1,10 @@
 import { generateData } from '../dev/benchmarks/generateData';
 import { MIN_TAP_INTERVAL_MS } from '../src/sessions/model';
-import { dragBy } from './support/clipsStep';
+import { dragBy, startHold } from './support/gestures';
 import { expect, test } from './support/preview';
 import {
   pressWatchButton,
   selectSession,
-  startHold,
   startPhoneSession,
 } from './support/sessions';
 import { editStoredData } from './support/storedData';

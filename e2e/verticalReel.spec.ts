@@ -1,13 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { SAMPLE_HEIGHT, SAMPLE_WIDTH } from '../dev/sampleMatch/timeline';
-import {
-  chooseOption,
-  dragBy,
-  getSlider,
-  openClipsStep,
-} from './support/clipsStep';
+import { chooseOption, getSlider } from './support/controls';
 import { decodeFrames, type Rgb } from './support/decodeFrames';
+import { dragBy } from './support/gestures';
 import { expect, test } from './support/preview';
+import { openClipsStep } from './support/reelWizard';
 
 const OUTPUT_DIRECTORY = 'test-results/vertical-reel';
 const OUTPUT_WIDTH = 720;

@@ -54,3 +54,15 @@ export function createTestServices(
     ...overrides,
   };
 }
+
+/** Returns the services of the next launch: the stored entries remain, and nothing in memory. */
+export function reopenDatabase(services: TestServices): TestServices {
+  const keyValueStore = new FakeKeyValueStore(
+    services.keyValueStore.getEntries(),
+  );
+  return {
+    ...services,
+    keyValueStore,
+    database: createDatabase(keyValueStore),
+  };
+}

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App';
@@ -38,12 +38,5 @@ export async function renderWithProviders(
         </NavigationContainer>
       </AppProviders>
     </SafeAreaProvider>,
-  );
-}
-
-/** Waits for an enabled button and presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(
-    await screen.findByRole('button', { name, disabled: false }),
   );
 }

@@ -1,5 +1,5 @@
 import type { Reel } from '../src/reels/model';
-import { readReel, writeReel } from '../src/reels/store';
+import { writeReel } from '../src/reels/store';
 import type { Services } from '../src/services/Services';
 import type { Mark } from '../src/sessions/model';
 import { seedStarterTags } from '../src/tags/store';
@@ -27,10 +27,4 @@ export async function seedReel(
     await writeVideo(transaction, createVideoRefFixture());
     await writeReel(transaction, createReelFixture(overrides));
   });
-}
-
-export function readSeededReel({
-  database,
-}: Pick<Services, 'database'>): Promise<Reel | null> {
-  return database.read(reader => readReel(reader, 'reel-1'));
 }

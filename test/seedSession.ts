@@ -8,8 +8,8 @@ export async function seedSession(
   { database }: Pick<Services, 'database'>,
   marks: Mark[] = [],
   overrides: Partial<Session> = {},
-): Promise<Session> {
-  const session = createSessionFixture(overrides);
-  await database.write(transaction => addSession(transaction, session, marks));
-  return session;
+): Promise<void> {
+  await database.write(transaction =>
+    addSession(transaction, createSessionFixture(overrides), marks),
+  );
 }

@@ -1,10 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import type { TestInstance } from 'test-renderer';
 import type { Mark, Session } from '../src/sessions/model';
-import { listMarks, listSessions } from '../src/sessions/store';
-import type { TestServices } from './createTestServices';
-import { pressButton } from './renderApp';
+import { pressButton, pressControl } from './controls';
 
 const TIMELINE_ROW_NAME = /^[\d:]+\.\d, /;
 
@@ -39,34 +37,6 @@ export async function startPhoneSession(): Promise<void> {
 export async function selectSessions(...names: RegExp[]): Promise<void> {
   await pressButton('Select');
   for (const name of names) {
-    await userEvent.press(await screen.findByRole('checkbox', { name }));
+    await pressControl('checkbox', name);
   }
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export function performAccessibilityAction(
-  element: TestInstance,
-  actionName: string,
-): Promise<unknown> {
-  return fireEvent(element, 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-}
-
-export async function readSessions({
-  database,
-}: TestServices): Promise<Session[]> {
-  const entries = await database.read(listSessions);
-  return entries.map(({ session }) => session);
-}
-
-/** The marks of the latest session. */
-export async function readMarks(services: TestServices): Promise<Mark[]> {
-  const [session] = await readSessions(services);
-  return session
-    ? services.database.read(reader => listMarks(reader, session.id))
-    : [];
 }

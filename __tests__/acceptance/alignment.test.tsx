@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
 import { createMarkFixture } from '../../test/fixtures/records';
 import { openAlignStep, openVideoStep } from '../../test/reelWizard';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
 
 it('check 8: a nudge of +1 s moves every clip by 1 s', async () => {

@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import {
-  getPlayerProps,
-  openClipsStep,
-  pressControl,
-} from '../../test/clipsStep';
-import { openAlignStep } from '../../test/reelWizard';
-import { pressButton } from '../../test/renderApp';
+import { pressButton, pressControl } from '../../test/controls';
+import { getPlayerProps } from '../../test/previewPlayers';
+import { openAlignStep, openClipsStep } from '../../test/reelWizard';
 
 jest.mock('react-native-video', () =>
   jest.requireActual<object>('../../test/fakes/FakeVideo'),

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { renderApp } from '../../test/renderApp';
 import { seedReel } from '../../test/seedReel';
 
 it('check 10: exporting clips of two tags by category saves 2 videos', async () => {
@@ -9,9 +10,7 @@ it('check 10: exporting clips of two tags by category saves 2 videos', async () 
   await renderApp(services);
   await pressButton(/Continue your reel/);
 
-  await userEvent.press(
-    await screen.findByRole('radio', { name: /One video per tag/ }),
-  );
+  await pressControl('radio', /One video per tag/);
   await pressButton('Export');
 
   await screen.findByText('2 videos saved to your library');

@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
+import { pressButton } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
 import { createMarkFixture, getTimestampAt } from '../../test/fixtures/records';
 import { createMarksAt } from '../../test/fixtures/reelSource';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { readAllMarks, readAllSessions } from '../../test/readDatabase';
+import { renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
 import {
   getTimelineLabels,
-  readMarks,
-  readSessions,
   selectSessions,
   startPhoneSession,
 } from '../../test/sessionScreens';
@@ -78,7 +78,9 @@ it('check 6: merging two sessions gives one session with all marks sorted', asyn
       '02:30.0, Untagged',
     ]),
   );
-  expect(await readSessions(services)).toMatchObject([{ name: 'Left camera' }]);
+  expect(await readAllSessions(services)).toMatchObject([
+    { name: 'Left camera' },
+  ]);
 });
 
 it('check 12: a double tap within 200 ms records one mark', async () => {
@@ -92,6 +94,6 @@ it('check 12: a double tap within 200 ms records one mark', async () => {
   await pressButton('Mark');
 
   await screen.findByText('Recording · 1 mark');
-  expect(await readMarks(services)).toMatchObject([{ offsetMs: 5000 }]);
+  expect(await readAllMarks(services)).toMatchObject([{ offsetMs: 5000 }]);
   expect(services.haptics.playHaptic).toHaveBeenCalledTimes(1);
 });

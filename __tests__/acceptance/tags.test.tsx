@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TAG_SWATCHES } from '../../src/tags/swatches';
 import { getTintColor } from '../../src/theme';
+import { pressButton, pressControl } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
 import { createMarkFixture } from '../../test/fixtures/records';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
 
 async function expectTimelineChipColor(colorHex: string): Promise<void> {
@@ -22,7 +23,7 @@ it("check 5: changing a tag's color updates the timeline chips", async () => {
 
   await pressButton('Tags');
   await pressButton('Edit Goal');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Pink' }));
+  await pressControl('radio', 'Pink');
   await pressButton('Save');
   await pressButton('Back');
 

@@ -4,10 +4,11 @@ import {
   type SimulatedWatch,
 } from '../../dev/watch/createSimulatedWatch';
 import type { WatchHaptic } from '../../dev/watch/WatchState';
+import { pressButton } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
 import { FakeClock } from '../../test/fakes/FakeClock';
 import { SequentialIdGenerator } from '../../test/fakes/SequentialIdGenerator';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { renderApp } from '../../test/renderApp';
 import { getTimelineLabels } from '../../test/sessionScreens';
 
 let clock: FakeClock;

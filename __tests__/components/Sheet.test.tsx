@@ -5,9 +5,9 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { fillField, pressButton } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
-import { pressButton, renderApp } from '../../test/renderApp';
-import { fillField } from '../../test/sessionScreens';
+import { renderApp } from '../../test/renderApp';
 
 function queryNewTagButton() {
   return screen.queryByRole('button', { name: 'New tag' });

@@ -1,11 +1,11 @@
 import { loadSampleData } from '../../dev/sampleData/loadSampleData';
 import { createTestServices } from '../../test/createTestServices';
-import { readMarks } from '../../test/sessionScreens';
+import { readAllMarks } from '../../test/readDatabase';
 
 it('tags the marks before the app has started', async () => {
   const services = createTestServices();
   await loadSampleData(services);
-  expect(await readMarks(services)).toContainEqual(
+  expect(await readAllMarks(services)).toContainEqual(
     expect.objectContaining({ tagId: 'tag-goal' }),
   );
 });

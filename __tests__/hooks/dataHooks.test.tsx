@@ -20,12 +20,13 @@ import { deleteAllData } from '../../src/operations/deleteAllData';
 import { addMark } from '../../src/operations/markOperations';
 import { runStartup } from '../../src/operations/runStartup';
 import { deleteTag } from '../../src/operations/tagOperations';
-import { createMarkSeries, seedSession } from '../../test/createDataServices';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
+import { createMarkSeries } from '../../test/fixtures/records';
 import { createMarkMessage } from '../../test/fixtures/watchMessages';
+import { seedSession } from '../../test/seedSession';
 
 const draft = {
   sessionId: 'session-1',
@@ -40,7 +41,7 @@ let wrapper: (props: { children: ReactNode }) => ReactElement;
 beforeEach(async () => {
   services = createTestServices();
   await runStartup(services);
-  await seedSession(services, {}, createMarkSeries(120));
+  await seedSession(services, createMarkSeries(120));
   const queryClient = createQueryClient(services.database);
   wrapper = ({ children }) => (
     <ServicesContext value={services}>
@@ -59,7 +60,7 @@ async function renderLoadedHook<Result>(useHook: () => Result) {
 describe('useSessions', () => {
   it('shows a new session, whoever wrote it', async () => {
     const { result } = await renderLoadedHook(() => useSessions().data);
-    await seedSession(services, { id: 'session-2' });
+    await seedSession(services, [], { id: 'session-2' });
     await waitFor(() => expect(result.current).toHaveLength(2));
   });
 

@@ -5,12 +5,14 @@ import { useReelEditor } from '../../src/hooks/useReelEditor';
 import { useReel } from '../../src/hooks/useReels';
 import { updateReelFields } from '../../src/operations/reelDrafts';
 import { setReelFields } from '../../src/reels/edits';
+import { pressButton } from '../../test/controls';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
-import { pressButton, renderWithProviders } from '../../test/renderApp';
-import { readSeededReel, seedReel } from '../../test/seedReel';
+import { readSeededReel } from '../../test/readDatabase';
+import { renderWithProviders } from '../../test/renderApp';
+import { seedReel } from '../../test/seedReel';
 
 function IncrementButton(): ReactElement {
   const reel = useReel('reel-1').data;

@@ -2,8 +2,9 @@ import { act, waitFor } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 import Button from '../../src/components/Button';
 import VideoThumbnail from '../../src/components/VideoThumbnail';
+import { pressButton } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
-import { pressButton, renderWithProviders } from '../../test/renderApp';
+import { renderWithProviders } from '../../test/renderApp';
 
 function Thumbnails(): ReactElement {
   const [positionsMs, setPositionsMs] = useState([1, 2, 3]);

@@ -5,20 +5,19 @@ import {
 import { startPhoneSession } from '../../src/operations/sessionOperations';
 import { updateSettings } from '../../src/settings/store';
 import {
-  createDataServices,
-  createMarkSeries,
-  readAllSessions,
-  readSessionMarks,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
+import { createMarkSeries } from '../../test/fixtures/records';
+import { readAllSessions, readSessionMarks } from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
-let services: DataServices;
+let services: TestServices;
 let recorder: MarkRecorder;
 let sessionId: string;
 
 beforeEach(async () => {
-  services = createDataServices();
+  services = createTestServices();
   recorder = new MarkRecorder(services);
   sessionId = (await startPhoneSession(services)).id;
 });
@@ -41,7 +40,7 @@ describe('the 300 ms rule', () => {
 
   it('plays no haptic for an ignored tap', async () => {
     await Promise.all([tapAfter(1000), tapAfter(200)]);
-    expect(services.playedHaptics).toEqual(['mark']);
+    expect(services.haptics.playHaptic.mock.calls).toEqual([['mark']]);
   });
 
   it('is not affected by a change of the wall clock', async () => {
@@ -64,14 +63,14 @@ describe('recordTap', () => {
       updateSettings(transaction, { haptics: false }),
     );
     await tapAfter(1000);
-    expect(services.playedHaptics).toEqual([]);
+    expect(services.haptics.playHaptic).not.toHaveBeenCalled();
   });
 
   it('refuses mark 2,001 with a distinct haptic', async () => {
-    await seedSession(services, {}, createMarkSeries(2000));
+    await seedSession(services, createMarkSeries(2000));
     const result = await recorder.recordTap('session-1', null);
     expect(result).toEqual({ status: 'refused', reason: 'markLimitReached' });
-    expect(services.playedHaptics).toEqual(['refusal']);
+    expect(services.haptics.playHaptic.mock.calls).toEqual([['refusal']]);
   });
 });
 
@@ -94,7 +93,7 @@ describe('after a failed write', () => {
 
   it('counts the tap as failed and does not confirm it', () => {
     expect(recorder.getFailedTapCount()).toBe(1);
-    expect(services.playedHaptics).toEqual(['refusal']);
+    expect(services.haptics.playHaptic.mock.calls).toEqual([['refusal']]);
   });
 
   it('stores the tap once with its original time, however often it is retried', async () => {

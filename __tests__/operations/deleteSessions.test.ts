@@ -14,21 +14,20 @@ import { listUnfinishedReels, writeReel } from '../../src/reels/store';
 import { listTags } from '../../src/tags/store';
 import { writeVideo } from '../../src/videos/store';
 import {
-  createDataServices,
-  createMarkSeries,
-  readAllSessions,
-  readSessionMarks,
+  createTestServices,
   reopenDatabase,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
+  type TestServices,
+} from '../../test/createTestServices';
+import { createMarkSeries } from '../../test/fixtures/records';
 import { createReelFixture } from '../../test/fixtures/reel';
 import { createVideoRefFixture } from '../../test/fixtures/videoRef';
+import { readAllSessions, readSessionMarks } from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(async () => {
-  services = createDataServices();
-  await seedSession(services, {}, createMarkSeries(120));
+  services = createTestServices();
+  await seedSession(services, createMarkSeries(120));
   await services.database.write(async transaction => {
     await writeVideo(transaction, createVideoRefFixture());
     await writeReel(transaction, createReelFixture());

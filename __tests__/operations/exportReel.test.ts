@@ -1,6 +1,6 @@
 import { exportReel } from '../../src/operations/exportReel';
-import { discardReel, updateReelFields } from '../../src/operations/reelDrafts';
 import { recoverInterruptedExports } from '../../src/operations/recoverInterruptedExports';
+import { discardReel, updateReelFields } from '../../src/operations/reelDrafts';
 import { saveReelOutputs } from '../../src/operations/saveReelOutputs';
 import { writeVideo } from '../../src/videos/store';
 import { VideoLibraryError } from '../../src/videos/VideoLibrary';
@@ -10,7 +10,8 @@ import {
 } from '../../test/createTestServices';
 import { createMarksAt } from '../../test/fixtures/reelSource';
 import { createVideoRefFixture } from '../../test/fixtures/videoRef';
-import { readSeededReel, seedReel } from '../../test/seedReel';
+import { readSeededReel } from '../../test/readDatabase';
+import { seedReel } from '../../test/seedReel';
 
 const REEL_PATH = 'reels/reel-1/Sunday five-a-side.mp4';
 const GOAL_PATH = 'reels/reel-1/Sunday five-a-side - Goal.mp4';

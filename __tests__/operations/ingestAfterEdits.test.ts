@@ -11,18 +11,20 @@ import { runStartup } from '../../src/operations/runStartup';
 import { endSession } from '../../src/operations/sessionOperations';
 import { deleteTag } from '../../src/operations/tagOperations';
 import {
-  createDataServices,
-  readAllMarks,
-  readAllSessions,
-  readSessionMarks,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
 import {
   createEndMessage,
   createMarkMessage,
   createStartMessage,
 } from '../../test/fixtures/watchMessages';
+import {
+  readAllMarks,
+  readAllSessions,
+  readSessionMarks,
+} from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
 /** The phone's clock, as an offset in the session. */
 const NOW_OFFSET_MS = 3_600_000;
@@ -30,9 +32,9 @@ const NOW_OFFSET_MS = 3_600_000;
 const storedMessages = [createStartMessage(), createMarkMessage(1000)];
 const location = { sessionId: 'session-1', markId: 'watch-mark-1000' };
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(async () => {
-  services = createDataServices();
+  services = createTestServices();
   await runStartup(services);
   await ingestWatchMessages(services, storedMessages);
 });
@@ -59,8 +61,8 @@ describe('a resent mark', () => {
 describe('a late mark', () => {
   it('follows its session through two merges', async () => {
     await endSession(services, 'session-1');
-    await seedSession(services, { id: 'session-2' });
-    await seedSession(services, { id: 'session-3' });
+    await seedSession(services, [], { id: 'session-2' });
+    await seedSession(services, [], { id: 'session-3' });
     const firstMerge = await mergeSessions(services, [
       'session-1',
       'session-2',

@@ -1,23 +1,25 @@
 import fc from 'fast-check';
 import { ingestWatchMessages } from '../../src/operations/ingestWatchMessages';
 import {
-  createDataServices,
-  readAllMarks,
-  readAllSessions,
-  readSessionMarks,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
 import { getTimestampAt } from '../../test/fixtures/records';
 import {
   createEndMessage,
   createMarkMessage,
   createStartMessage,
 } from '../../test/fixtures/watchMessages';
+import {
+  readAllMarks,
+  readAllSessions,
+  readSessionMarks,
+} from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(() => {
-  services = createDataServices();
+  services = createTestServices();
 });
 
 /** Delivers each message as a batch of its own. */
@@ -77,7 +79,7 @@ describe('order', () => {
       fc.asyncProperty(
         fc.shuffledSubarray(messages, { minLength: 4 }),
         async shuffledMessages => {
-          services = createDataServices();
+          services = createTestServices();
           await ingestInOrder(...shuffledMessages);
           expect(await readOffsetsMs()).toEqual([20_000, 50_000]);
           expect(await readAllSessions(services)).toMatchObject([
@@ -95,7 +97,7 @@ describe('order', () => {
   });
 
   it("keeps the user's name when the start arrives late", async () => {
-    await seedSession(services, { name: 'Cup final' });
+    await seedSession(services, [], { name: 'Cup final' });
     await ingestInOrder(createStartMessage(-5000));
     expect(await readAllSessions(services)).toMatchObject([
       { name: 'Cup final' },

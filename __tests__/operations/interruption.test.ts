@@ -11,16 +11,17 @@ import { listSessions, readSessionOverview } from '../../src/sessions/store';
 import { listTags } from '../../src/tags/store';
 import { listAllVideos, writeVideo } from '../../src/videos/store';
 import {
-  createDataServices,
-  readAllMarks,
+  createTestServices,
   reopenDatabase,
-  type DataServices,
-} from '../../test/createDataServices';
+  type TestServices,
+} from '../../test/createTestServices';
+import { FakeKeyValueStore } from '../../test/fakes/FakeKeyValueStore';
 import { createReelFixture } from '../../test/fixtures/reel';
 import { createVideoRefFixture } from '../../test/fixtures/videoRef';
+import { readAllMarks } from '../../test/readDatabase';
 
 type Operation = (
-  services: DataServices,
+  services: TestServices,
   sessionIds: string[],
 ) => Promise<unknown>;
 
@@ -32,7 +33,7 @@ const reassignTag: Operation = services =>
   deleteTag(services, { tagId: 'tag-goal', replacementTagId: 'tag-save' });
 
 async function createInitialData(markCounts: number[]) {
-  const { database, keyValueStore } = createDataServices();
+  const { database, keyValueStore } = createTestServices();
   const sessionIds = await generateData(database, markCounts);
   await database.write(async transaction => {
     await writeVideo(
@@ -49,7 +50,7 @@ async function createInitialData(markCounts: number[]) {
 
 /** Everything that the user can see at the next launch, as text. */
 async function readStateAfterRestart(
-  previousServices: DataServices,
+  previousServices: TestServices,
 ): Promise<string> {
   const services = reopenDatabase(previousServices);
   await runStartup(services);
@@ -73,7 +74,9 @@ async function collectOutcomes(
   isInterrupted: (method: string) => boolean,
 ): Promise<Set<string>> {
   const { entries, sessionIds } = await createInitialData(markCounts);
-  const completed = createDataServices(entries);
+  const completed = createTestServices({
+    keyValueStore: new FakeKeyValueStore(entries),
+  });
   const stateBefore = await readStateAfterRestart(completed);
   await operation(completed, sessionIds);
   const stateAfter = await readStateAfterRestart(completed);
@@ -87,7 +90,9 @@ async function collectOutcomes(
   );
   const outcomes = new Set<string>();
   for (const callCount of [0, ...callCounts]) {
-    const services = createDataServices(entries);
+    const services = createTestServices({
+      keyValueStore: new FakeKeyValueStore(entries),
+    });
     services.keyValueStore.interruptAfter(callCount);
     await operation(services, sessionIds).catch(() => undefined);
     const state = await readStateAfterRestart(services);

@@ -6,14 +6,16 @@ import {
 } from '../../src/operations/markOperations';
 import { listSessions } from '../../src/sessions/store';
 import {
-  createDataServices,
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
+import {
+  createMarkFixture,
   createMarkSeries,
-  readAllSessions,
-  readSessionMarks,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
-import { createMarkFixture, getTimestampAt } from '../../test/fixtures/records';
+  getTimestampAt,
+} from '../../test/fixtures/records';
+import { readAllSessions, readSessionMarks } from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
 const marks = [20_000, 50_000].map(offsetMs => createMarkFixture({ offsetMs }));
 const location = { sessionId: 'session-1', markId: 'mark-20000' };
@@ -24,10 +26,10 @@ const draft = {
   note: '',
 };
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(async () => {
-  services = createDataServices();
-  await seedSession(services, {}, marks);
+  services = createTestServices();
+  await seedSession(services, marks);
 });
 
 async function readOffsetsMs(): Promise<number[]> {
@@ -60,7 +62,7 @@ describe('addMark', () => {
   });
 
   it('rejects mark 2,001', async () => {
-    await seedSession(services, { id: 'full' }, createMarkSeries(2000));
+    await seedSession(services, createMarkSeries(2000), { id: 'full' });
     await expect(
       addMark(services, { ...draft, sessionId: 'full' }),
     ).rejects.toMatchObject({ code: 'markLimitReached' });

@@ -7,43 +7,45 @@ import { listSessions } from '../../src/sessions/store';
 import { computeAlignedStartMs } from '../../src/videos/model';
 import { listVideos, writeVideo } from '../../src/videos/store';
 import {
-  createDataServices,
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
+import {
+  createMarkFixture,
   createMarkSeries,
-  readAllSessions,
-  readSessionMarks,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
-import { createMarkFixture, getTimestampAt } from '../../test/fixtures/records';
+  getTimestampAt,
+} from '../../test/fixtures/records';
 import { createReelFixture } from '../../test/fixtures/reel';
 import { createVideoRefFixture } from '../../test/fixtures/videoRef';
+import { readAllSessions, readSessionMarks } from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
 const sessionIds = ['late', 'early'];
 const lateStartedAt = getTimestampAt(60_000);
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(async () => {
-  services = createDataServices();
+  services = createTestServices();
   await seedSession(
     services,
-    { id: 'early', name: 'First half', source: 'phone' },
     [
       createMarkFixture({ id: 'a', offsetMs: 20_000 }),
       createMarkFixture({ id: 'c', offsetMs: 90_000 }),
     ],
+    { id: 'early', name: 'First half', source: 'phone' },
   );
   await seedSession(
     services,
+    [
+      createMarkFixture({ id: 'z', offsetMs: 70_000 }),
+      createMarkFixture({ id: 'b', offsetMs: 90_000 }),
+    ],
     {
       id: 'late',
       name: 'Second half',
       startedAt: lateStartedAt,
       endedAt: getTimestampAt(200_000),
     },
-    [
-      createMarkFixture({ id: 'z', offsetMs: 70_000 }),
-      createMarkFixture({ id: 'b', offsetMs: 90_000 }),
-    ],
   );
 });
 
@@ -127,14 +129,14 @@ describe('previewMerge', () => {
   });
 
   it('accepts exactly 2,000 marks', async () => {
-    await seedSession(services, { id: 'large' }, createMarkSeries(1998));
+    await seedSession(services, createMarkSeries(1998), { id: 'large' });
     expect(
       (await previewMerge(services, ['early', 'large'])).refusal,
     ).toBeNull();
   });
 
   it('refuses more than 2,000 marks', async () => {
-    await seedSession(services, { id: 'large' }, createMarkSeries(1999));
+    await seedSession(services, createMarkSeries(1999), { id: 'large' });
     expect((await previewMerge(services, ['early', 'large'])).refusal).toEqual({
       reason: 'tooManyMarks',
       markCount: 2001,
@@ -142,7 +144,7 @@ describe('previewMerge', () => {
   });
 
   it('names a session that is recording', async () => {
-    await seedSession(services, {
+    await seedSession(services, [], {
       id: 'live',
       name: 'Extra time',
       state: 'recording',

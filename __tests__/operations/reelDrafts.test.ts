@@ -8,7 +8,8 @@ import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
-import { readSeededReel, seedReel } from '../../test/seedReel';
+import { readSeededReel } from '../../test/readDatabase';
+import { seedReel } from '../../test/seedReel';
 import { seedSession } from '../../test/seedSession';
 
 let services: TestServices;

@@ -2,14 +2,15 @@ import { runStartup } from '../../src/operations/runStartup';
 import { readReel, writeReel } from '../../src/reels/store';
 import { listTags, writeTags } from '../../src/tags/store';
 import {
-  createDataServices,
-  type DataServices,
-} from '../../test/createDataServices';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
+import { FakeKeyValueStore } from '../../test/fakes/FakeKeyValueStore';
 import { createReelFixture } from '../../test/fixtures/reel';
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(() => {
-  services = createDataServices();
+  services = createTestServices();
 });
 
 describe('runStartup', () => {
@@ -45,7 +46,9 @@ describe('runStartup', () => {
   });
 
   it('leaves data of a newer format as it is', async () => {
-    services = createDataServices({ formatVersion: '2' });
+    services = createTestServices({
+      keyValueStore: new FakeKeyValueStore({ formatVersion: '2' }),
+    });
     await runStartup(services);
     expect(services.keyValueStore.getEntries()).toEqual({ formatVersion: '2' });
   });

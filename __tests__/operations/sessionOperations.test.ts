@@ -1,27 +1,27 @@
+import { runStartup } from '../../src/operations/runStartup';
 import {
   createPhoneSession,
   endSession,
   renameSession,
   startPhoneSession,
 } from '../../src/operations/sessionOperations';
-import { runStartup } from '../../src/operations/runStartup';
 import { readSessionOverview } from '../../src/sessions/store';
 import {
-  createDataServices,
-  readAllSessions,
+  createTestServices,
   reopenDatabase,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
+  type TestServices,
+} from '../../test/createTestServices';
 import {
   createMarkFixture,
   getTimestampAt,
   SESSION_STARTED_AT,
 } from '../../test/fixtures/records';
+import { readAllSessions } from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(() => {
-  services = createDataServices();
+  services = createTestServices();
 });
 
 describe('startPhoneSession', () => {
@@ -34,7 +34,7 @@ describe('startPhoneSession', () => {
   });
 
   it('records beside a watch session', async () => {
-    await seedSession(services, { state: 'recording', endedAt: null });
+    await seedSession(services, [], { state: 'recording', endedAt: null });
     await startPhoneSession(services);
     expect(await readAllSessions(services)).toMatchObject([
       { source: 'phone', state: 'recording' },
@@ -83,9 +83,10 @@ describe('endSession', () => {
   });
 
   it('ends a watch session at its last mark', async () => {
-    await seedSession(services, { state: 'recording', endedAt: null }, [
-      createMarkFixture({ offsetMs: 20_000 }),
-    ]);
+    await seedSession(services, [createMarkFixture({ offsetMs: 20_000 })], {
+      state: 'recording',
+      endedAt: null,
+    });
     await endSession(services, 'session-1');
     expect(await readAllSessions(services)).toMatchObject([
       { state: 'ended', endedAt: getTimestampAt(20_000) },

@@ -5,11 +5,10 @@ import {
   EMPTY_MARK_SUMMARY,
 } from '../../src/sessions/summary';
 import {
-  readAllMarks,
-  readSessionMarks,
   reopenDatabase,
-  type DataServices,
-} from '../../test/createDataServices';
+  type TestServices,
+} from '../../test/createTestServices';
+import { readAllMarks, readSessionMarks } from '../../test/readDatabase';
 import {
   SyncSimulation,
   type ActionName,
@@ -54,7 +53,7 @@ const scheduleArbitrary = fc.array(fc.tuple(actionNameArbitrary, fc.nat(99)), {
 });
 
 /** Every session is ended, spans its sorted marks, and agrees with its summary and the overview. */
-async function expectConsistentSessions(services: DataServices): Promise<void> {
+async function expectConsistentSessions(services: TestServices): Promise<void> {
   const entries = await services.database.read(listSessions);
   for (const { session, summary } of entries) {
     const marks = await readSessionMarks(services, session.id);

@@ -9,12 +9,12 @@ import {
 import { listSessions } from '../../src/sessions/store';
 import { listTags } from '../../src/tags/store';
 import {
-  createDataServices,
-  readSessionMarks,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
 import { createMarkFixture } from '../../test/fixtures/records';
+import { readSessionMarks } from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
 const draft: TagDraft = {
   name: 'Assist',
@@ -24,9 +24,9 @@ const draft: TagDraft = {
   postSec: null,
 };
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(async () => {
-  services = createDataServices();
+  services = createTestServices();
   await runStartup(services);
 });
 
@@ -81,7 +81,7 @@ describe('moveTag', () => {
 
 describe('deleteTag', () => {
   beforeEach(() =>
-    seedSession(services, {}, [
+    seedSession(services, [
       createMarkFixture({ offsetMs: 1000, tagId: 'tag-goal' }),
       createMarkFixture({ offsetMs: 2000, tagId: 'tag-save' }),
     ]),

@@ -5,21 +5,20 @@ import { updateSettings } from '../../src/settings/store';
 import type { Unsubscribe } from '../../src/utils/Unsubscribe';
 import type { TagsMessage } from '../../src/watch/protocol';
 import {
-  createDataServices,
-  readAllMarks,
-  waitForDatabase,
-  type DataServices,
-} from '../../test/createDataServices';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
 import { createMarkMessage } from '../../test/fixtures/watchMessages';
+import { readAllMarks, waitForDatabase } from '../../test/readDatabase';
 
 const onNewerVersion = jest.fn();
-let services: DataServices;
+let services: TestServices;
 let stopSync: Unsubscribe;
 
 beforeEach(async () => {
   jest.useFakeTimers();
   onNewerVersion.mockClear();
-  services = createDataServices();
+  services = createTestServices();
   await runStartup(services);
   stopSync = startWatchSync(services, onNewerVersion);
   await waitForDatabase(services);

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { generateData } from '../../dev/benchmarks/generateData';
 import { writeReel } from '../../src/reels/store';
 import { keyNames } from '../../src/storage/keyNames';
+import { pressButton } from '../../test/controls';
 import {
   createTestServices,
   type TestServices,
@@ -11,8 +12,9 @@ import {
   createMarkMessage,
   createStartMessage,
 } from '../../test/fixtures/watchMessages';
-import { pressButton, renderApp } from '../../test/renderApp';
-import { readSeededReel, seedReel } from '../../test/seedReel';
+import { readSeededReel } from '../../test/readDatabase';
+import { renderApp } from '../../test/renderApp';
+import { seedReel } from '../../test/seedReel';
 import { seedSession } from '../../test/seedSession';
 
 let services: TestServices;

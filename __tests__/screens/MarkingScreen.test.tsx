@@ -6,19 +6,19 @@ import {
 } from '@testing-library/react-native';
 import { updateSettings } from '../../src/settings/store';
 import {
+  fillField,
+  performAccessibilityAction,
+  pressButton,
+} from '../../test/controls';
+import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
 import { createMarkFixture } from '../../test/fixtures/records';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { readAllMarks, readAllSessions } from '../../test/readDatabase';
+import { renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
-import {
-  fillField,
-  performAccessibilityAction,
-  readMarks,
-  readSessions,
-  startPhoneSession,
-} from '../../test/sessionScreens';
+import { startPhoneSession } from '../../test/sessionScreens';
 
 let services: TestServices;
 
@@ -53,7 +53,7 @@ it('stores no session until Start is pressed', async () => {
   await renderApp(services);
   await pressButton('New Session');
   await screen.findByRole('button', { name: 'Start' });
-  expect(await readSessions(services)).toEqual([]);
+  expect(await readAllSessions(services)).toEqual([]);
 });
 
 describe('while recording', () => {
@@ -68,7 +68,7 @@ describe('while recording', () => {
     services.clock.advanceTime(3000);
     await fireEvent.press(getButton('Mark'));
     await screen.findByText('Recording · 1 mark');
-    expect(await readMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
+    expect(await readAllMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
   });
 
   it('marks on an activation without a touch-down', async () => {
@@ -117,13 +117,15 @@ describe('while recording', () => {
     it('does not mark for a touch that turns into a scroll', async () => {
       await fireEvent(getButton(/^Goal,/), 'pressIn');
       await fireEvent(getButton(/^Goal,/), 'pressOut');
-      expect(await readMarks(services)).toEqual([]);
+      expect(await readAllMarks(services)).toEqual([]);
     });
 
     it('marks for a tap', async () => {
       await tapAfterOneSecond(/^Goal,/);
       await screen.findByText('Recording · 1 mark');
-      expect(await readMarks(services)).toMatchObject([{ tagId: 'tag-goal' }]);
+      expect(await readAllMarks(services)).toMatchObject([
+        { tagId: 'tag-goal' },
+      ]);
     });
 
     it('gives the mark the time of the touch-down', async () => {
@@ -132,7 +134,7 @@ describe('while recording', () => {
       services.clock.advanceTime(3000);
       await fireEvent.press(getButton(/^Goal,/));
       await screen.findByText('Recording · 1 mark');
-      expect(await readMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
+      expect(await readAllMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
     });
   });
 
@@ -154,7 +156,7 @@ describe('while recording', () => {
     await screen.findByText('00:02.0');
     await pressButton('Undo');
     await screen.findByText('Last mark at 00:01.0');
-    expect(await readMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
+    expect(await readAllMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
   });
 
   it('adds a note to the latest mark', async () => {
@@ -163,7 +165,7 @@ describe('while recording', () => {
     await fillField('Note', 'Backheel');
     await pressButton('Save');
     await screen.findByRole('button', { name: 'Edit note' });
-    expect(await readMarks(services)).toMatchObject([{ note: 'Backheel' }]);
+    expect(await readAllMarks(services)).toMatchObject([{ note: 'Backheel' }]);
   });
 
   it('stores a failed tap at its original time on Retry', async () => {
@@ -172,7 +174,7 @@ describe('while recording', () => {
     await screen.findByText('1 mark not saved');
     await tapAfterOneSecond('Retry');
     await screen.findByText('Marked');
-    expect(await readMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
+    expect(await readAllMarks(services)).toMatchObject([{ offsetMs: 1000 }]);
   });
 
   it('keeps the screen awake until the screen is left', async () => {
@@ -185,7 +187,7 @@ describe('while recording', () => {
   it('keeps recording after a hold that is released early', async () => {
     await userEvent.longPress(getButton('Hold to end'), { duration: 600 });
     await new Promise(resolve => setTimeout(resolve, 1200));
-    expect(await readSessions(services)).toMatchObject([
+    expect(await readAllSessions(services)).toMatchObject([
       { state: 'recording' },
     ]);
   });
@@ -193,7 +195,7 @@ describe('while recording', () => {
   it("opens the session's detail after the screen reader's End action", async () => {
     await performAccessibilityAction(getButton('Hold to end'), 'end');
     await screen.findByRole('button', { name: 'Make a reel' });
-    expect(await readSessions(services)).toMatchObject([{ state: 'ended' }]);
+    expect(await readAllSessions(services)).toMatchObject([{ state: 'ended' }]);
   });
 });
 

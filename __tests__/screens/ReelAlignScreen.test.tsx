@@ -1,11 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { listMarks } from '../../src/sessions/store';
 import { listVideos } from '../../src/videos/store';
+import { pressButton, pressControl } from '../../test/controls';
 import type { TestServices } from '../../test/createTestServices';
 import { buildMp4, createGoProOptions } from '../../test/fixtures/mp4File';
 import { getTimestampAt } from '../../test/fixtures/records';
 import { openAlignStep, scrubForward } from '../../test/reelWizard';
-import { pressButton } from '../../test/renderApp';
 
 const chapters = [40_000, 30_000].map((durationMs, index) => ({
   fileName: `GX0${index + 1}0042.MP4`,
@@ -89,7 +89,7 @@ it('switches to the next video from the player', async () => {
 it('chooses any mark from a list', async () => {
   await openAlignStep({});
   await pressButton(/1 of 2 ·/);
-  await userEvent.press(await screen.findByRole('radio', { name: /00:50.0/ }));
+  await pressControl('radio', /00:50.0/);
   expect(screen.getByText('2 of 2 · 00:45.0–00:53.0')).toBeOnTheScreen();
 });
 
@@ -115,9 +115,7 @@ it('switches to another candidate with one tap', async () => {
   });
   await screen.findByText('No mark falls in this video');
   await pressButton('Try another start time');
-  await userEvent.press(
-    await screen.findByRole('radio', { name: /time as the end/ }),
-  );
+  await pressControl('radio', /time as the end/);
   expect(
     await screen.findByText(/2 of 2 marks are in this video/),
   ).toBeOnTheScreen();

@@ -2,25 +2,21 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { writeVideo } from '../../src/videos/store';
 import {
   adjustSlider,
-  emitPlayerEvent,
-  getPlayerProps,
-  openClipsStep,
+  expectText,
+  pressButton,
   pressControl,
-} from '../../test/clipsStep';
+} from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
 import { getTimestampAt } from '../../test/fixtures/records';
 import { createMarksAt } from '../../test/fixtures/reelSource';
 import { createVideoRefFixture } from '../../test/fixtures/videoRef';
-import { pressButton } from '../../test/renderApp';
-import { readSeededReel } from '../../test/seedReel';
+import { emitPlayerEvent, getPlayerProps } from '../../test/previewPlayers';
+import { readSeededReel } from '../../test/readDatabase';
+import { openClipsStep } from '../../test/reelWizard';
 
 jest.mock('react-native-video', () =>
   jest.requireActual<object>('../../test/fakes/FakeVideo'),
 );
-
-async function expectText(text: string | RegExp): Promise<void> {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
 
 function expectContinueDisabled(): void {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();

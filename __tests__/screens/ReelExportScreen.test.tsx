@@ -1,11 +1,13 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Reel } from '../../src/reels/model';
+import { expectText, pressButton } from '../../test/controls';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
-import { pressButton, renderApp } from '../../test/renderApp';
-import { readSeededReel, seedReel } from '../../test/seedReel';
+import { readSeededReel } from '../../test/readDatabase';
+import { renderApp } from '../../test/renderApp';
+import { seedReel } from '../../test/seedReel';
 
 let services: TestServices;
 
@@ -22,10 +24,6 @@ async function openExportStep(overrides: Partial<Reel> = {}): Promise<void> {
 async function startExport(overrides: Partial<Reel> = {}): Promise<void> {
   await openExportStep(overrides);
   await pressButton('Export');
-}
-
-async function expectText(text: string | RegExp): Promise<void> {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe('options', () => {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listReels } from '../../src/reels/store';
+import { pressButton } from '../../test/controls';
 import { getTimestampAt } from '../../test/fixtures/records';
 import { openAlignStep, openVideoStep } from '../../test/reelWizard';
-import { pressButton } from '../../test/renderApp';
 
 it('shows how many marks the picked videos cover', async () => {
   const { videoLibrary } = await openVideoStep();

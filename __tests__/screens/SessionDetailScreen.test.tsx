@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { deleteSessions } from '../../src/operations/deleteSessions';
 import type { Mark, Session } from '../../src/sessions/model';
+import { fillField, pressButton, pressControl } from '../../test/controls';
 import {
   createTestServices,
   type TestServices,
@@ -8,15 +9,11 @@ import {
 import { createMarkFixture, getTimestampAt } from '../../test/fixtures/records';
 import { createReelOutputFixture } from '../../test/fixtures/reel';
 import { createMarkMessage } from '../../test/fixtures/watchMessages';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { readAllMarks, readAllSessions } from '../../test/readDatabase';
+import { renderApp } from '../../test/renderApp';
 import { seedReel } from '../../test/seedReel';
 import { seedSession } from '../../test/seedSession';
-import {
-  fillField,
-  getTimelineLabels,
-  readMarks,
-  readSessions,
-} from '../../test/sessionScreens';
+import { getTimelineLabels } from '../../test/sessionScreens';
 
 const GOAL_LABEL = '00:20.4, Goal, Top corner';
 const UNTAGGED_LABEL = '00:50.0, Untagged';
@@ -53,7 +50,7 @@ async function openSession(
 }
 
 async function chooseOption(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressControl('radio', name);
 }
 
 function expectTimeline(expectedLabels: string[]): Promise<void> {
@@ -105,7 +102,7 @@ describe('editing a mark', () => {
     await chooseOption('Skill');
     await pressButton('Save');
     await expectTimeline(['00:20.4, Skill, Top corner', UNTAGGED_LABEL]);
-    expect((await readMarks(services))[0]?.offsetMs).toBe(20_456);
+    expect((await readAllMarks(services))[0]?.offsetMs).toBe(20_456);
   });
 
   it('nudges the time by one second', async () => {
@@ -122,7 +119,7 @@ describe('editing a mark', () => {
     await fillField('Minutes', '3');
     await pressButton('Save');
     await screen.findByText('Enter a time from 00:00.0 to 02:00.0.');
-    expect(await readMarks(services)).toEqual(MARKS);
+    expect(await readAllMarks(services)).toEqual(MARKS);
   });
 
   it('keeps the draft after a failed write, and stores it on Retry', async () => {
@@ -203,7 +200,7 @@ describe('recording watch session', () => {
     await pressButton('End session');
     await pressButton('End now');
     await screen.findByText(/50 s · 2 marks/);
-    expect(await readSessions(services)).toMatchObject([
+    expect(await readAllSessions(services)).toMatchObject([
       { state: 'ended', endedAt: getTimestampAt(50_000) },
     ]);
   });

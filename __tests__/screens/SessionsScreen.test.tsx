@@ -3,19 +3,20 @@ import { BackHandler, Platform } from 'react-native';
 import { generateData } from '../../dev/benchmarks/generateData';
 import type { Session } from '../../src/sessions/model';
 import {
+  fillField,
+  performAccessibilityAction,
+  pressButton,
+} from '../../test/controls';
+import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
 import { getTimestampAt } from '../../test/fixtures/records';
 import { createMarksAt } from '../../test/fixtures/reelSource';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { readAllSessions } from '../../test/readDatabase';
+import { renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
-import {
-  fillField,
-  performAccessibilityAction,
-  readSessions,
-  selectSessions,
-} from '../../test/sessionScreens';
+import { selectSessions } from '../../test/sessionScreens';
 
 let services: TestServices;
 
@@ -112,7 +113,7 @@ describe('deleting', () => {
     await openTwoHalves({ state: 'recording', endedAt: null });
     await deleteRow(/Second half/);
     await screen.findByText('“Second half” is still recording');
-    expect(await readSessions(services)).toHaveLength(2);
+    expect(await readAllSessions(services)).toHaveLength(2);
   });
 
   it('deletes all selected sessions after a confirmation', async () => {
@@ -182,10 +183,10 @@ describe('merging', () => {
 
   it('changes nothing on Cancel', async () => {
     await openTwoHalves();
-    const expectedSessions = await readSessions(services);
+    const expectedSessions = await readAllSessions(services);
     await requestMerge();
     await pressButton('Cancel');
-    expect(await readSessions(services)).toEqual(expectedSessions);
+    expect(await readAllSessions(services)).toEqual(expectedSessions);
   });
 
   it('names the recording session that prevents it', async () => {

@@ -1,12 +1,13 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import licenses from '../../assets/licenses.json';
 import { dependencies } from '../../package.json';
 import { readSettings, updateSettings } from '../../src/settings/store';
+import { pressButton, pressControl } from '../../test/controls';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
 
 let services: TestServices;
@@ -56,7 +57,7 @@ it('repeats a failed change on Retry', async () => {
 it('sends the haptics setting to the watch', async () => {
   await openSettings();
 
-  await userEvent.press(await screen.findByRole('switch', { name: 'Haptics' }));
+  await pressControl('switch', 'Haptics');
 
   await waitFor(() =>
     expect(services.watchLink.sentMessages.at(-1)).toMatchObject({

@@ -1,17 +1,19 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listMarks } from '../../src/sessions/store';
 import { listTags } from '../../src/tags/store';
+import {
+  fillField,
+  performAccessibilityAction,
+  pressButton,
+  pressControl,
+} from '../../test/controls';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
 import { createMarkFixture } from '../../test/fixtures/records';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { renderApp } from '../../test/renderApp';
 import { seedSession } from '../../test/seedSession';
-import {
-  fillField,
-  performAccessibilityAction,
-} from '../../test/sessionScreens';
 
 let services: TestServices;
 
@@ -38,7 +40,7 @@ async function submitNewTag(name: string): Promise<void> {
 }
 
 async function pressSwitch(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('switch', { name }));
+  await pressControl('switch', name);
 }
 
 it('lists a new tag', async () => {
@@ -116,7 +118,7 @@ it('untags the marks of a deleted tag by default', async () => {
 it('reassigns the marks of a deleted tag to the chosen tag', async () => {
   await pressButton('Edit Goal');
   await pressButton('Delete tag');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Skill' }));
+  await pressControl('radio', 'Skill');
   await pressButton('Delete');
 
   await waitFor(async () => expect(await readMarkTagId()).toBe('tag-skill'));

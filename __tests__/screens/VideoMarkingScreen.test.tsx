@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { pressButton } from '../../test/controls';
 import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
 import type { FakeVideo } from '../../test/fakes/FakeVideoLibrary';
 import { scrubForward } from '../../test/reelWizard';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { renderApp } from '../../test/renderApp';
 
 async function startFromVideos(...videos: FakeVideo[]): Promise<TestServices> {
   const services = createTestServices();

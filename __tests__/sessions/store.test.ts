@@ -6,29 +6,26 @@ import {
   readSessionOverview,
 } from '../../src/sessions/store';
 import {
-  createDataServices,
-  createMarkSeries,
-  readAllSessions,
-  readSessionMarks,
-  seedSession,
-  type DataServices,
-} from '../../test/createDataServices';
-import { getTimestampAt } from '../../test/fixtures/records';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
+import { createMarkSeries, getTimestampAt } from '../../test/fixtures/records';
+import { readAllSessions, readSessionMarks } from '../../test/readDatabase';
+import { seedSession } from '../../test/seedSession';
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(() => {
-  services = createDataServices();
+  services = createTestServices();
 });
 
 /** Session 1 is the earliest, and is still recording. */
 async function seedSessions(sessionCount: number): Promise<void> {
-  await seedSession(services, { state: 'recording', endedAt: null });
+  await seedSession(services, [], { state: 'recording', endedAt: null });
   for (let number = 2; number <= sessionCount; number += 1) {
-    await seedSession(
-      services,
-      { id: `session-${number}`, startedAt: getTimestampAt(number) },
-      createMarkSeries(1),
-    );
+    await seedSession(services, createMarkSeries(1), {
+      id: `session-${number}`,
+      startedAt: getTimestampAt(number),
+    });
   }
   services.keyValueStore.calls.length = 0;
 }
@@ -101,7 +98,7 @@ describe('mark pages', () => {
   const draft = { sessionId: 'session-1', tagId: null, note: '' };
 
   it('gives the earliest marks from the first page, whatever the order of adding', async () => {
-    await seedSession(services, {}, createMarkSeries(200));
+    await seedSession(services, createMarkSeries(200));
     await addMark(services, { ...draft, offsetMs: 1 });
     const marks = await services.database.read(reader =>
       listMarks(reader, 'session-1', 1),
@@ -113,7 +110,7 @@ describe('mark pages', () => {
   });
 
   it('touches only the last page when a mark is appended', async () => {
-    await seedSession(services, {}, createMarkSeries(1990));
+    await seedSession(services, createMarkSeries(1990));
     services.keyValueStore.calls.length = 0;
     await addMark(services, { ...draft, offsetMs: 110_000 });
     expect(new Set(getAccessedKeys('markPage/'))).toEqual(
@@ -123,7 +120,7 @@ describe('mark pages', () => {
 
   describe('with an invalid mark', () => {
     beforeEach(async () => {
-      await seedSession(services, {}, createMarkSeries(3));
+      await seedSession(services, createMarkSeries(3));
       const [first, , third] = createMarkSeries(3);
       services.keyValueStore.textByKey.set(
         'markPage/session-1/0',

@@ -1,5 +1,5 @@
-import { ingestWatchMessages } from '../../src/operations/ingestWatchMessages';
 import { restoreSessions } from '../../src/operations/deleteSessions';
+import { ingestWatchMessages } from '../../src/operations/ingestWatchMessages';
 import { listReels, listUnfinishedReels } from '../../src/reels/store';
 import { readSessionOverview } from '../../src/sessions/store';
 import { readSettings } from '../../src/settings/store';
@@ -7,26 +7,28 @@ import { keyNames, parseKeyName } from '../../src/storage/keyNames';
 import { listTags } from '../../src/tags/store';
 import { listVideos } from '../../src/videos/store';
 import {
-  createDataServices,
-  readAllMarks,
-  readAllSessions,
-  type DataServices,
-} from '../../test/createDataServices';
+  createTestServices,
+  type TestServices,
+} from '../../test/createTestServices';
+import { FakeKeyValueStore } from '../../test/fakes/FakeKeyValueStore';
 import snapshot from '../../test/fixtures/storageFormat1.json';
 import { createMarkMessage } from '../../test/fixtures/watchMessages';
+import { readAllMarks, readAllSessions } from '../../test/readDatabase';
 
 // The snapshot stands for data on users' phones. Never regenerate it: make the app read it.
 
-let services: DataServices;
+let services: TestServices;
 beforeEach(() => {
-  services = createDataServices(
-    Object.fromEntries(
-      Object.entries(snapshot).map(([name, value]) => [
-        name,
-        JSON.stringify(value),
-      ]),
+  services = createTestServices({
+    keyValueStore: new FakeKeyValueStore(
+      Object.fromEntries(
+        Object.entries(snapshot).map(([name, value]) => [
+          name,
+          JSON.stringify(value),
+        ]),
+      ),
     ),
-  );
+  });
 });
 
 describe('the format version 1 snapshot', () => {

@@ -1,4 +1,4 @@
-import { openClipsStep } from '../../e2e/support/clipsStep';
+import { openClipsStep } from '../../e2e/support/reelWizard';
 import { pressWatchButton } from '../../e2e/support/sessions';
 import { restartWithReadFault } from '../../e2e/support/storedData';
 import { keyNames } from '../../src/storage/keyNames';

@@ -1,4 +1,5 @@
-import { startHold, startPhoneSession } from '../../e2e/support/sessions';
+import { startHold } from '../../e2e/support/gestures';
+import { startPhoneSession } from '../../e2e/support/sessions';
 import { editStoredData } from '../../e2e/support/storedData';
 import { MAX_MARKS_PER_SESSION } from '../../src/sessions/model';
 import { formatTimestamp } from '../../src/sessions/rules';

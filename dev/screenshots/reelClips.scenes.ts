@@ -1,12 +1,10 @@
 import {
   chooseOption,
   closeSheet,
-  dragBy,
   getSlider,
-  openClipsStep,
-  seekToFirstJoin,
-  startDrag,
-} from '../../e2e/support/clipsStep';
+} from '../../e2e/support/controls';
+import { dragBy, startDrag } from '../../e2e/support/gestures';
+import { openClipsStep, seekToFirstJoin } from '../../e2e/support/reelWizard';
 import { test } from './capture';
 
 test('clips: editing', async ({ preview, page, capture }) => {

@@ -1,9 +1,6 @@
-import {
-  chooseOption,
-  closeSheet,
-  openClipsStep,
-} from '../../e2e/support/clipsStep';
+import { chooseOption, closeSheet } from '../../e2e/support/controls';
 import type { Preview } from '../../e2e/support/preview';
+import { openClipsStep } from '../../e2e/support/reelWizard';
 import { test } from './capture';
 
 const EXPORT_TIMEOUT_MS = 150_000;

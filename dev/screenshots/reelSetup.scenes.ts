@@ -1,9 +1,8 @@
-import {
-  createCameraFile,
-  dragScrubber,
-  openSessionStep,
-} from '../../e2e/support/cameraFiles';
+import { createCameraFile } from '../../e2e/support/cameraFiles';
+import { getSlider } from '../../e2e/support/controls';
+import { dragBy } from '../../e2e/support/gestures';
 import type { Preview } from '../../e2e/support/preview';
+import { openSessionStep } from '../../e2e/support/reelWizard';
 import { expect, test } from './capture';
 
 async function openVideoStep(preview: Preview): Promise<void> {
@@ -36,9 +35,9 @@ test('step 1 and marking from a video', async ({ preview, capture }) => {
   await preview.getButton('Mark').waitFor();
   await waitForFilmstrip(preview);
   await capture('videoMarking-start');
-  await dragScrubber(preview, 'Position in the whole video', -100);
+  await dragBy(getSlider(preview, 'Position in the whole video'), -100);
   await preview.pressButton('Mark as Goal');
-  await dragScrubber(preview, 'Filmstrip', -90);
+  await dragBy(getSlider(preview, 'Filmstrip'), -90);
   await preview.pressButton('Speed 1×');
   await preview.pressButton('Mark as Save');
   await waitForFilmstrip(preview);
@@ -95,7 +94,7 @@ test('step 3', async ({ preview, capture }) => {
   await waitForFilmstrip(preview);
   await capture('reelAlign-proposed');
   await preview.pressButton('Move marks 0.1 s later');
-  await dragScrubber(preview, 'Filmstrip', -120);
+  await dragBy(getSlider(preview, 'Filmstrip'), -120);
   await waitForFilmstrip(preview);
   await capture('reelAlign-scrubbing');
   await preview.pressButton(/1 of 6/);
@@ -131,7 +130,7 @@ test('step 3 with several videos', async ({ preview, capture }) => {
   await preview.pressButton('Continue');
   await waitForFilmstrip(preview);
   await capture('reelAlign-several-videos');
-  await dragScrubber(preview, 'Filmstrip', -60);
+  await dragBy(getSlider(preview, 'Filmstrip'), -60);
   await capture('reelAlign-scrubbing-unconfirmed');
   await preview.getButton('Try another start time').scrollIntoViewIfNeeded();
   await capture('reelAlign-camera-correction');

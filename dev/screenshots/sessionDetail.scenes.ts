@@ -1,8 +1,9 @@
-import { chooseOption, openClipsStep } from '../../e2e/support/clipsStep';
+import { chooseOption } from '../../e2e/support/controls';
+import { openClipsStep } from '../../e2e/support/reelWizard';
 import { pressWatchButton } from '../../e2e/support/sessions';
 import {
-  editStoredData,
   deleteStoredSessions,
+  editStoredData,
 } from '../../e2e/support/storedData';
 import { listUnfinishedReels, writeReel } from '../../src/reels/store';
 import type { Database } from '../../src/storage/Database';

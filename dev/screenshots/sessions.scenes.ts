@@ -1,4 +1,4 @@
-import { dragBy } from '../../e2e/support/clipsStep';
+import { dragBy } from '../../e2e/support/gestures';
 import { pressWatchButton, selectSession } from '../../e2e/support/sessions';
 import { test } from './capture';
 

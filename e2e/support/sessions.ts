@@ -1,11 +1,4 @@
-import type { Locator } from '@playwright/test';
 import type { Preview } from './preview';
-
-/** Presses the mouse button on `target`, and leaves it down. */
-export async function startHold(target: Locator): Promise<void> {
-  await target.hover();
-  await target.page().mouse.down();
-}
 
 export async function startPhoneSession(preview: Preview): Promise<void> {
   await preview.pressButton('New Session');

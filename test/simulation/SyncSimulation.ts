@@ -22,14 +22,16 @@ import { SessionError } from '../../src/sessions/model';
 import type { Unsubscribe } from '../../src/utils/Unsubscribe';
 import { PROTOCOL_VERSION, type WatchMessage } from '../../src/watch/protocol';
 import {
-  createDataServices,
+  createTestServices,
+  reopenDatabase,
+  type TestServices,
+} from '../createTestServices';
+import { SequentialIdGenerator } from '../fakes/SequentialIdGenerator';
+import {
   readAllMarks,
   readAllSessions,
-  reopenDatabase,
   waitForDatabase,
-  type DataServices,
-} from '../createDataServices';
-import { SequentialIdGenerator } from '../fakes/SequentialIdGenerator';
+} from '../readDatabase';
 import { MarkLedger } from './MarkLedger';
 
 const STEP_DURATION_MS = 400;
@@ -45,7 +47,7 @@ function pickItem<Item>(items: Item[], choice: number): Item | undefined {
  */
 export class SyncSimulation {
   readonly ledger = new MarkLedger();
-  services: DataServices = createDataServices();
+  services: TestServices = createTestServices();
 
   private readonly transfersInFlight: WatchMessage[][] = [];
   private stopSync: Unsubscribe = () => undefined;

@@ -4,12 +4,13 @@ import Button from '../../../src/components/Button';
 import ClipCard from '../../../src/screens/reelClips/list/ClipCard';
 import type { Preview } from '../../../src/screens/reelClips/preview/usePreview';
 import { useClipActions } from '../../../src/screens/reelClips/useClipActions';
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   createReelSourceFixture,
   getClipAt,
 } from '../../../test/fixtures/reelSource';
-import { pressButton, renderWithProviders } from '../../../test/renderApp';
+import { renderWithProviders } from '../../../test/renderApp';
 
 const source = createReelSourceFixture();
 /** A closed card does not use the preview. */

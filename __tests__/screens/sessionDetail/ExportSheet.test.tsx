@@ -1,15 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import ExportSheet from '../../../src/screens/sessionDetail/ExportSheet';
 import type { Mark } from '../../../src/sessions/model';
 import type { VideoRef } from '../../../src/videos/model';
 import { writeVideo } from '../../../src/videos/store';
+import { pressButton, pressControl } from '../../../test/controls';
 import {
   createTestServices,
   type TestServices,
 } from '../../../test/createTestServices';
 import { createVideoAt } from '../../../test/fixtures/exportSource';
 import { createMarksAt } from '../../../test/fixtures/reelSource';
-import { pressButton, renderWithProviders } from '../../../test/renderApp';
+import { renderWithProviders } from '../../../test/renderApp';
 import { seedSession } from '../../../test/seedSession';
 
 async function createSeededServices(
@@ -172,7 +173,7 @@ describe('ExportSheet', () => {
     ])(
       'exports relative to the chosen origin %p',
       async (name, expectedCueTime) => {
-        await userEvent.press(await screen.findByRole('radio', { name }));
+        await pressControl('radio', name);
         expect(await exportText(services, 'SRT subtitles')).toContain(
           expectedCueTime,
         );

@@ -1,0 +1,30 @@
+import type { Locator } from '@playwright/test';
+
+/** Presses the mouse button on `target`, and leaves it down. */
+export async function startHold(target: Locator): Promise<void> {
+  await target.hover();
+  await target.page().mouse.down();
+}
+
+/** Drags from the center of `target`, and leaves the mouse button down. */
+export async function startDrag(
+  target: Locator,
+  distanceX: number,
+): Promise<void> {
+  await target.hover();
+  const { x, y } = await target.evaluate(element => {
+    const box = element.getBoundingClientRect();
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  });
+  const { mouse } = target.page();
+  await mouse.down();
+  await mouse.move(x + distanceX, y, { steps: 20 });
+}
+
+export async function dragBy(
+  target: Locator,
+  distanceX: number,
+): Promise<void> {
+  await startDrag(target, distanceX);
+  await target.page().mouse.up();
+}
