@@ -61,8 +61,6 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import Watch from 'lucide-react-native/icons/watch';
 import X from 'lucide-react-native/icons/x';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -84,8 +82,6 @@ const icons = {
   ratio: Ratio,
   scissors: Scissors,
   shieldCheck: ShieldCheck,
-  arrowDown: ArrowDown,
-  arrowUp: ArrowUp,
   gripVertical: GripVertical,
   alert: TriangleAlert,
   back: ArrowLeft,

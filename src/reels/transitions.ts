@@ -4,7 +4,7 @@ import type { LayerValues } from './RenderPlan';
 export const DEFAULT_BACKGROUND_COLOR_HEX = '#000000';
 
 /** Values that are left out are neutral. `progress` runs from 0 to 1 over the join. */
-export type TransitionKeyframe = Partial<LayerValues> & { progress: number };
+type TransitionKeyframe = Partial<LayerValues> & { progress: number };
 
 export interface Transition {
   durationMs: number;

@@ -1,9 +1,9 @@
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export { getTintColor, type ColorName, type Colors } from './colors';
+export { getTintColor, type ColorName } from './colors';
 export { MIN_TARGET_SIZE, radius, spacing } from './metrics';
-export { fonts, typography, type TextVariant } from './typography';
+export { typography, type TextVariant } from './typography';
 
 export interface Theme {
   isDark: boolean;

@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 16, lg: 24 };
 
 export const radius = { chip: 8, video: 16, card: 20, sheet: 24, pill: 999 };
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 // Each name is both the file name, which Android uses, and the PostScript name, which iOS uses.
-export const fonts = {
+const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',

@@ -33,7 +33,7 @@ export interface WatchTag {
   colorHex: string;
 }
 
-export interface AckMessage {
+interface AckMessage {
   version: typeof PROTOCOL_VERSION;
   type: 'ack';
   messageIds: string[];
