@@ -31,14 +31,14 @@ const listRenderedPaths = () =>
 const listSavedPaths = () =>
   services.videoLibrary.savedFileUris.map(uri => uri.replace('file:///', ''));
 
-/** Starts an export that hangs in the file with `fileIndex`. */
-async function startHungExport(
+/** Starts an export that is suspended in the file with `fileIndex`. */
+async function startSuspendedExport(
   fileIndex: number,
 ): Promise<{ cancelExport: () => Promise<void> }> {
   const controller = new AbortController();
-  const hang = services.reelRenderer.hangNextRender(fileIndex);
+  const suspension = services.reelRenderer.suspendNextRender(fileIndex);
   const completion = runExport(controller.signal);
-  await hang;
+  await suspension;
   return {
     cancelExport: () => {
       controller.abort();
@@ -61,14 +61,14 @@ describe('one reel', () => {
   });
 
   it('holds the wake lock only while it runs', async () => {
-    const { cancelExport } = await startHungExport(0);
+    const { cancelExport } = await startSuspendedExport(0);
     expect(services.keepAwake.lockCount).toBe(1);
     await cancelExport();
     expect(services.keepAwake.lockCount).toBe(0);
   });
 
   it('returns to draft with no file when cancelled', async () => {
-    await (await startHungExport(0)).cancelExport();
+    await (await startSuspendedExport(0)).cancelExport();
     expect(await readSeededReel(services)).toMatchObject({ state: 'draft' });
     expect(listStoredPaths()).toEqual([]);
   });
@@ -161,7 +161,7 @@ describe('one reel', () => {
   });
 
   it('leaves no file when the reel is deleted meanwhile', async () => {
-    const { cancelExport } = await startHungExport(0);
+    const { cancelExport } = await startSuspendedExport(0);
     await discardReel(services, 'reel-1');
     await services.fileStore.writeTextFile(REEL_PATH, 'partial');
     await cancelExport();
@@ -181,7 +181,7 @@ describe('one file per tag', () => {
   });
 
   it('does not save a file again after a cancellation', async () => {
-    await (await startHungExport(1)).cancelExport();
+    await (await startSuspendedExport(1)).cancelExport();
     await runExport();
     expect(listSavedPaths()).toEqual([GOAL_PATH, SAVE_PATH]);
   });
@@ -221,8 +221,8 @@ describe('one file per tag', () => {
     expect(listSavedPaths()).toEqual([GOAL_PATH, SAVE_PATH]);
   });
 
-  it('fails at the next launch after a kill, and deletes only the partial file', async () => {
-    await startHungExport(1);
+  it('fails at the next launch after process termination, and deletes only the partial file', async () => {
+    await startSuspendedExport(1);
     await services.fileStore.writeTextFile(SAVE_PATH, 'partial');
     const { keyValueStore, fileStore } = services;
     const restarted = createTestServices({ keyValueStore, fileStore });

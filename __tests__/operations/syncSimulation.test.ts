@@ -94,7 +94,9 @@ it(
 
         const services = reopenDatabase(simulation.services);
         expect(
-          simulation.ledger.findViolations(await readAllMarks(services)),
+          simulation.referenceModel.findViolations(
+            await readAllMarks(services),
+          ),
         ).toEqual([]);
         expect(simulation.watch.getState().pendingMarkCount).toBe(0);
         await expectConsistentSessions(services);

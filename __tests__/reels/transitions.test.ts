@@ -37,7 +37,7 @@ function getCoverage(values: LayerValues, x: number, y: number): number {
 }
 
 /** Returns, for a grid of points, how much the outgoing and the incoming clip contribute to each. */
-function sampleWeights(plan: RenderPlan, frame: number): string[] {
+function sampleLayerWeights(plan: RenderPlan, frame: number): string[] {
   const layers = evaluateLayers(plan, frame);
   const outgoingIndex = Math.min(...layers.map(layer => layer.clipIndex));
   const coordinates = [0.01, 0.31, 0.51, 0.71, 0.99];
@@ -66,14 +66,14 @@ describe.each(ANIMATED_IDS)('%s', transitionId => {
 
   it('looks the same in both track orders', () => {
     for (let offset = 0; offset < 15; offset += 1) {
-      expect(sampleWeights(plan, SECOND_JOIN_FRAME + offset)).toEqual(
-        sampleWeights(plan, FIRST_JOIN_FRAME + offset),
+      expect(sampleLayerWeights(plan, SECOND_JOIN_FRAME + offset)).toEqual(
+        sampleLayerWeights(plan, FIRST_JOIN_FRAME + offset),
       );
     }
   });
 
   it('starts with the outgoing clip alone', () => {
-    expect(new Set(sampleWeights(plan, FIRST_JOIN_FRAME))).toEqual(
+    expect(new Set(sampleLayerWeights(plan, FIRST_JOIN_FRAME))).toEqual(
       new Set(['1.0000,0.0000']),
     );
   });

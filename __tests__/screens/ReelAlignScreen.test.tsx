@@ -12,7 +12,9 @@ const chapters = [40_000, 30_000].map((durationMs, index) => ({
   bytes: buildMp4({ ...createGoProOptions(getTimestampAt(0)), durationMs }),
 }));
 
-async function readOffsetsMs({ database }: TestServices): Promise<number[]> {
+async function readAlignOffsetsMs({
+  database,
+}: TestServices): Promise<number[]> {
   const videos = await database.read(reader => listVideos(reader, 'session-1'));
   return videos.map(video => video.alignOffsetMs);
 }
@@ -45,7 +47,7 @@ it('corrects every chapter of a camera with one scrub', async () => {
   const services = await openAlignStep(...chapters);
   await scrubForward(1500);
   await pressButton('This frame is the mark');
-  expect(await readOffsetsMs(services)).toEqual([1500, 1500]);
+  expect(await readAlignOffsetsMs(services)).toEqual([1500, 1500]);
 });
 
 it('corrects one video alone on request', async () => {
@@ -54,7 +56,7 @@ it('corrects one video alone on request', async () => {
     screen.getByRole('switch', { name: /Correct all 2 videos/ }),
   );
   await pressButton('Move marks 0.1 s earlier');
-  expect(await readOffsetsMs(services)).toEqual([-100, 0]);
+  expect(await readAlignOffsetsMs(services)).toEqual([-100, 0]);
 });
 
 it('asks about each unchecked camera before the clips', async () => {
@@ -77,7 +79,7 @@ it('asks about each renamed chapter, whose order is an estimate', async () => {
   await pressButton('Move marks 1 s later');
   await pressButton('Check the next video');
   expect(screen.getByText('Looks right, continue')).toBeOnTheScreen();
-  expect(await readOffsetsMs(services)).toEqual([1000, 1000]);
+  expect(await readAlignOffsetsMs(services)).toEqual([1000, 1000]);
 });
 
 it('switches to the next video from the player', async () => {
@@ -126,7 +128,7 @@ it('applies a failed nudge once after Retry', async () => {
   services.keyValueStore.failNextCall('setMany');
   await pressButton('Move marks 1 s later');
   await pressButton('Retry');
-  expect(await readOffsetsMs(services)).toEqual([1000]);
+  expect(await readAlignOffsetsMs(services)).toEqual([1000]);
 });
 
 it('marks a missed moment at the playhead', async () => {

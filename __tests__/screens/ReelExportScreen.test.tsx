@@ -48,7 +48,7 @@ describe('options', () => {
 
 describe('while exporting', () => {
   beforeEach(async () => {
-    void services.reelRenderer.hangNextRender(1);
+    void services.reelRenderer.suspendNextRender(1);
     await startExport({ exportMode: 'byCategory' });
     await expectText('Exporting 2 of 2');
   });

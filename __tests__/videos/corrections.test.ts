@@ -12,7 +12,7 @@ import {
 } from '../../test/fixtures/records';
 import { createVideoRefFixture } from '../../test/fixtures/videoRef';
 
-function correct(video: VideoRef, correction: Correction): VideoRef {
+function correctVideo(video: VideoRef, correction: Correction): VideoRef {
   return applyCorrection(
     correction,
     video,
@@ -30,9 +30,9 @@ it('restores a video after a nudge and its inverse', () => {
       offsetMsArbitrary,
       (alignOffsetMs, deltaMs) => {
         const video = createVideoRefFixture({ alignOffsetMs });
-        const nudgedVideo = correct(video, { type: 'nudge', deltaMs });
+        const nudgedVideo = correctVideo(video, { type: 'nudge', deltaMs });
         expect(
-          correct(nudgedVideo, { type: 'nudge', deltaMs: -deltaMs }),
+          correctVideo(nudgedVideo, { type: 'nudge', deltaMs: -deltaMs }),
         ).toEqual(video);
       },
     ),
@@ -47,7 +47,7 @@ it('puts the mark on the chosen frame, whatever the earlier alignment', () => {
       fc.nat(120_000),
       (createdAt, alignOffsetMs, positionMs) => {
         const markTimestamp = getTimestampAt(20_000);
-        const video = correct(
+        const video = correctVideo(
           createVideoRefFixture({ createdAt, alignOffsetMs }),
           {
             type: 'alignMark',
@@ -69,7 +69,7 @@ it('drops the earlier correction and asks again for another candidate', () => {
     startTimeCandidates: [{ source: 'headerEndUtc', startTime }],
   });
   expect(
-    correct(video, { type: 'chooseCandidate', source: 'headerEndUtc' }),
+    correctVideo(video, { type: 'chooseCandidate', source: 'headerEndUtc' }),
   ).toMatchObject({
     createdAt: startTime,
     alignOffsetMs: 0,

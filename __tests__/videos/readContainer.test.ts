@@ -136,7 +136,7 @@ describe('errors', () => {
     await expect(readBytes(bytes)).rejects.toMatchObject({ code });
   });
 
-  it('gives up on a file of countless empty boxes', async () => {
+  it('rejects a file whose empty boxes exceed the read budget', async () => {
     const boxes = new Array<Buffer>(100_000).fill(buildBox('free'));
     await expect(readBytes(Buffer.concat(boxes))).rejects.toThrow(/budget/);
   });

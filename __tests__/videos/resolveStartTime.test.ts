@@ -101,12 +101,15 @@ it.each(Object.entries(trustedVideos))('accepts %s', (_, evidence) => {
   });
 });
 
-it.each(Object.entries(untrustedVideos))('asks about %s', (_, evidence) => {
-  expect(resolve(evidence)).toMatchObject({
-    proposal: { startTime: START },
-    needsConfirmation: true,
-  });
-});
+it.each(Object.entries(untrustedVideos))(
+  'requires confirmation for %s',
+  (_, evidence) => {
+    expect(resolve(evidence)).toMatchObject({
+      proposal: { startTime: START },
+      needsConfirmation: true,
+    });
+  },
+);
 
 it.each<[string, Partial<Evidence>]>([
   ['a 1904 mvhd', { headerTimeMs: Date.UTC(1904, 0, 1) }],
@@ -120,7 +123,7 @@ it.each<[string, Partial<Evidence>]>([
   });
 });
 
-it('keeps a trusted time that misses the session, and asks', () => {
+it('keeps a trusted time outside the session, and requires confirmation', () => {
   const sessionRange = {
     startMs: getTimeMs('09:20'),
     endMs: getTimeMs('09:30'),

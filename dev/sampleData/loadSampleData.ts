@@ -2,9 +2,9 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { createPhoneSession } from '../../src/operations/sessionOperations';
 import type { Services } from '../../src/services/Services';
 import type { NewMark } from '../../src/sessions/model';
-import { formatTimestamp } from '../../src/sessions/rules';
 import { addSession } from '../../src/sessions/writes';
 import { listTags, seedStarterTags } from '../../src/tags/store';
+import { formatTimestamp } from '../../src/utils/formatTimestamp';
 import { SAMPLE_DURATION_SEC, SAMPLE_EVENTS } from '../sampleMatch/timeline';
 
 interface SampleMark {
@@ -16,7 +16,7 @@ interface SampleMark {
 interface SampleSession {
   name: string;
   ageHours: number;
-  durationMin: number;
+  durationMinutes: number;
   marks: SampleMark[];
 }
 
@@ -40,11 +40,11 @@ const lectureNotes = [
 /** Spreads marks unevenly, and the same way on every run. */
 function createMarks(
   markCount: number,
-  durationMin: number,
+  durationMinutes: number,
   tagNames = sportTagNames,
   notes = sportNotes,
 ): SampleMark[] {
-  const intervalSec = (durationMin * 60) / markCount;
+  const intervalSec = (durationMinutes * 60) / markCount;
   return Array.from({ length: markCount }, (_, markIndex) => ({
     timeSec:
       intervalSec *
@@ -58,40 +58,40 @@ const sampleSessions: SampleSession[] = [
   {
     name: 'Sunday five-a-side',
     ageHours: 1,
-    durationMin: SAMPLE_DURATION_SEC / 60,
+    durationMinutes: SAMPLE_DURATION_SEC / 60,
     marks: SAMPLE_EVENTS,
   },
   {
     name: 'Cup final, second half',
     ageHours: 26,
-    durationMin: 26,
+    durationMinutes: 26,
     marks: createMarks(8, 26),
   },
   {
     name: 'Cup final, first half',
     ageHours: 26.6,
-    durationMin: 25,
+    durationMinutes: 25,
     marks: createMarks(6, 25),
   },
   {
     name: 'Serve practice',
     ageHours: 64,
-    durationMin: 80,
+    durationMinutes: 80,
     marks: createMarks(300, 80),
   },
   {
     name: 'Biomechanics lecture',
     ageHours: 121,
-    durationMin: 91,
+    durationMinutes: 91,
     marks: createMarks(9, 91, ['Key point'], lectureNotes),
   },
   {
     name: 'Skate park',
     ageHours: 500,
-    durationMin: 48,
+    durationMinutes: 48,
     marks: createMarks(17, 48),
   },
-  { name: 'Warm-up', ageHours: 1100, durationMin: 12, marks: [] },
+  { name: 'Warm-up', ageHours: 1100, durationMinutes: 12, marks: [] },
 ];
 
 /** Adds the sample sessions. The first has the marks of the sample match. */
@@ -102,12 +102,12 @@ export function loadSampleData(services: Services): Promise<void> {
     // The app may not have finished its own startup yet.
     await seedStarterTags(transaction);
     const tags = await listTags(transaction);
-    for (const { name, ageHours, durationMin, marks } of sampleSessions) {
+    for (const { name, ageHours, durationMinutes, marks } of sampleSessions) {
       const startMs = nowMs - Math.round(ageHours * millisecondsInHour);
       const session = createPhoneSession(
         services,
         startMs,
-        startMs + durationMin * millisecondsInMinute,
+        startMs + durationMinutes * millisecondsInMinute,
       );
       const newMarks = marks.map(({ timeSec, tagName, note }): NewMark => ({
         id: idGenerator.createId(),

@@ -2,7 +2,7 @@ import { startHold } from '../../e2e/support/gestures';
 import { startPhoneSession } from '../../e2e/support/sessions';
 import { editStoredData } from '../../e2e/support/storedData';
 import { MAX_MARKS_PER_SESSION } from '../../src/sessions/model';
-import { formatTimestamp } from '../../src/sessions/rules';
+import { formatTimestamp } from '../../src/utils/formatTimestamp';
 import { createMarkFixture } from '../../test/fixtures/records';
 import { seedSession } from '../../test/seedSession';
 import { getGeneratedTagId } from '../benchmarks/generateData';

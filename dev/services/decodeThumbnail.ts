@@ -1,6 +1,5 @@
 import { BlobSource, CanvasSink, Input, MP4, QTFF } from 'mediabunny';
-
-const THUMBNAIL_MAX_SIZE_PX = 480;
+import { THUMBNAIL_MAX_SIZE_PX } from '../../src/videos/VideoLibrary';
 
 /** Returns the upright frame at `positionMs` as a JPEG data URL. */
 export async function decodeThumbnail(

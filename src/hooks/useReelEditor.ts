@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { updateReelFields } from '../operations/reelDrafts';
 import type { Reel } from '../reels/model';
-import { formatTimestamp } from '../sessions/rules';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { queryKeys } from './queryKeys';
 import { useShowWriteError } from './useShowWriteError';
 

@@ -3,6 +3,7 @@ import { toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { v5 as createNameUuid } from 'uuid';
 import {
+  THUMBNAIL_MAX_SIZE_PX,
   VIDEO_LIBRARY_ERROR_CODES,
   VideoLibraryError,
   type VideoLibrary,
@@ -13,7 +14,6 @@ import { getRejectionCode } from './getRejectionCode';
 import { pickVideos } from './pickVideos';
 import NativeVideoLibrary from './specs/NativeVideoLibrary';
 
-const THUMBNAIL_MAX_SIZE_PX = 480;
 const SCOPED_STORAGE_API_LEVEL = 29;
 
 function getPlaybackUri(assetUri: string): string {

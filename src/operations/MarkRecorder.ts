@@ -6,11 +6,11 @@ import {
   type Mark,
   type NewMark,
 } from '../sessions/model';
-import { formatTimestamp } from '../sessions/rules';
 import { requireLiveRecord } from '../sessions/SessionRecord';
 import { DEFAULT_SETTINGS } from '../settings/model';
 import { readSettings } from '../settings/store';
 import { Emitter } from '../utils/Emitter';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { storeMark } from './markOperations';
 import { endSession } from './sessionOperations';
 

@@ -4,11 +4,7 @@ import {
   type NewMark,
   type Session,
 } from '../sessions/model';
-import {
-  createSession,
-  endSessionAt,
-  formatTimestamp,
-} from '../sessions/rules';
+import { createSession, endSessionAt } from '../sessions/rules';
 import {
   getSessionKey,
   isLiveRecord,
@@ -26,7 +22,8 @@ import {
 import type { Transaction } from '../storage/Transaction';
 import { listTags, readTagIdResolver } from '../tags/store';
 import type { Clock } from '../utils/Clock';
-import { admitMessages, precedesDeletion } from '../watch/admitMessages';
+import { formatTimestamp } from '../utils/formatTimestamp';
+import { admitMessages, isBeforeDeletion } from '../watch/admitMessages';
 import { updateClockLag } from '../watch/clockLag';
 import type { WatchMessage } from '../watch/protocol';
 import { hasReceipt } from '../watch/receiptStore';
@@ -173,7 +170,7 @@ export class WatchIngestion {
     }
     if (
       deletedAt !== null &&
-      precedesDeletion(message, deletedAt, this.clock.getTimeMs())
+      isBeforeDeletion(message, deletedAt, this.clock.getTimeMs())
     ) {
       // A session that can be restored keeps the mark, so that Undo loses nothing.
       if (record === null || this.hasCapacity(record)) {

@@ -5,7 +5,7 @@ import { purgeDeletedSessions } from './deleteSessions';
 import { discardReel } from './reelDrafts';
 import { releaseUnusedAssets } from './videoOperations';
 
-/** Time from the last deletion to the purge. It outlasts the offer to undo. */
+/** Time from the last deletion to the purge. It exceeds the duration of the Undo snackbar. */
 export const PURGE_DELAY_MS = 30_000;
 /** The cleanup scans every key, so it waits until the first screen has its data. */
 const LAUNCH_CLEANUP_DELAY_MS = 5000;
@@ -25,7 +25,7 @@ export async function discardReelAndVideos(
   await releaseUnusedAssets(services, assetUris).catch(() => undefined);
 }
 
-/** Purges deleted sessions, and releases the videos that a kill or a failure left without a record. */
+/** Purges deleted sessions, and releases the videos that process termination or a failure left without a record. */
 async function runCleanup(services: CleanupServices): Promise<void> {
   // Listed first, so that a pick made during the cleanup is not among them.
   const assetUris = await services.videoLibrary.listRetainedVideos();

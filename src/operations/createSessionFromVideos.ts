@@ -1,5 +1,5 @@
-import { formatTimestamp } from '../sessions/rules';
 import { addSession } from '../sessions/writes';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { arrangeVideos } from '../videos/arrangeVideos';
 import { createVideoRefs } from '../videos/createVideoRefs';
 import type { InspectedVideo } from '../videos/inspectVideo';

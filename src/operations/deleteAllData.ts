@@ -34,7 +34,7 @@ export async function deleteAllData({
   reelRenderer.cancelRender();
 
   const deletion = database.write(async transaction => {
-    // The files go first. After an interruption the records are still there to delete again.
+    // Files are deleted first. After an interruption the records are still there to delete again.
     await fileStore.deletePath(REEL_DIRECTORY);
     await fileStore.deletePath(EXPORT_DIRECTORY);
     await releaseAllVideos(videoLibrary);

@@ -80,7 +80,7 @@ export function restoreSessions(
 
 /**
  * Replaces every deleted session with a tombstone, and removes its marks, videos and reels.
- * The files go before the commit, so an interrupted purge finds its work again.
+ * Files are deleted before the commit, so the next purge repeats an interrupted one.
  */
 export async function purgeDeletedSessions(
   services: Pick<Services, 'database' | 'videoLibrary' | 'fileStore'>,

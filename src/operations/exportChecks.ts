@@ -60,7 +60,7 @@ export async function describeExportError(
   if (code === 'storageFull' || code === 'interrupted') {
     return { code };
   }
-  // An encoder does not say which source it lost, or may report the loss as a decoding error.
+  // An encoder does not name a missing source, and may report it as a decoding error.
   return (
     (await checkSourceVideos(services, videos)) ?? { code: 'encodingFailed' }
   );

@@ -122,7 +122,7 @@ class ExportAttempt {
         outputs: unrenderedOutputs.map(({ output }) => output),
         onFileRendered: async path => {
           this.renderedPaths = [...this.renderedPaths, path];
-          // Stored before saving too, so that a kill during the save does not lose the file.
+          // Stored before saving too, so that process termination during the save does not lose the file.
           await this.storeProgress();
           await this.saveFile(path);
         },

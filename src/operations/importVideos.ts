@@ -1,6 +1,6 @@
 import { setReelStep } from '../reels/edits';
 import { writeReel } from '../reels/store';
-import { formatTimestamp } from '../sessions/rules';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { getSessionRange } from '../videos/coverage';
 import { createVideoRefs } from '../videos/createVideoRefs';
 import type { InspectedVideo, RejectedVideo } from '../videos/inspectVideo';

@@ -7,11 +7,7 @@ import {
   type Mark,
   type NewMark,
 } from '../sessions/model';
-import {
-  compareMarks,
-  formatTimestamp,
-  getSessionDurationMs,
-} from '../sessions/rules';
+import { compareMarks, getSessionDurationMs } from '../sessions/rules';
 import {
   requireLiveRecord,
   type SessionRecord,
@@ -19,6 +15,7 @@ import {
 import { updateRecords } from '../sessions/writes';
 import type { Transaction } from '../storage/Transaction';
 import { clamp } from '../utils/clamp';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { storeMarks } from './sessionSpan';
 
 type MarkServices = Pick<Services, 'database' | 'clock'>;

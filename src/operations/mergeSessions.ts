@@ -6,11 +6,7 @@ import {
   type Mark,
   type Session,
 } from '../sessions/model';
-import {
-  assignMarksToSession,
-  compareSessions,
-  formatTimestamp,
-} from '../sessions/rules';
+import { assignMarksToSession, compareSessions } from '../sessions/rules';
 import { readLiveRecords, type SessionRecord } from '../sessions/SessionRecord';
 import type { SessionSummary } from '../sessions/store';
 import {
@@ -21,6 +17,7 @@ import {
 import { addSession, replaceWithTombstone } from '../sessions/writes';
 import type { Reader } from '../storage/Transaction';
 import { readTagIdResolver } from '../tags/store';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { moveVideos } from './sessionSpan';
 
 export type MergeRefusal =

@@ -8,11 +8,11 @@ import {
   writeReel,
 } from '../reels/store';
 import type { Services } from '../services/Services';
-import { formatTimestamp } from '../sessions/rules';
 import { listMarks, readSession } from '../sessions/store';
 import { readSettings } from '../settings/store';
 import type { Reader, Transaction } from '../storage/Transaction';
 import { listTags } from '../tags/store';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import type { VideoRef } from '../videos/model';
 import { deleteVideo, listVideos } from '../videos/store';
 
@@ -75,7 +75,7 @@ export async function deleteReels(
   reels: Reel[],
 ): Promise<string[]> {
   for (const { id } of reels) {
-    // The files go before the commit, so an interruption leaves none without a record.
+    // Files are deleted before the commit, so an interruption leaves none without a record.
     await fileStore.deletePath(getReelDirectory(id));
     await deleteReel(transaction, id);
   }

@@ -7,7 +7,7 @@ import { recoverInterruptedExports } from './recoverInterruptedExports';
 /**
  * Prepares the data for the first screen, and rejects only when it cannot be read.
  * A step that fails is repeated at the next launch: with full storage, the user must
- * still get in to delete something.
+ * still be able to open the app and delete data.
  */
 export async function runStartup(
   services: Pick<Services, 'database' | 'clock' | 'videoLibrary' | 'fileStore'>,

@@ -4,12 +4,12 @@ import {
   createSession,
   endSessionAt,
   endSessionAtLastMark,
-  formatTimestamp,
   getDefaultSessionName,
 } from '../sessions/rules';
 import { requireLiveRecord } from '../sessions/SessionRecord';
 import { readSessionOverview } from '../sessions/store';
 import { addSession, updateRecords } from '../sessions/writes';
+import { formatTimestamp } from '../utils/formatTimestamp';
 
 type CreationServices = Pick<Services, 'clock' | 'idGenerator'>;
 

@@ -7,12 +7,12 @@ import type { Mark, NewMark, Session } from '../sessions/model';
 import {
   assignMarksToSession,
   endSessionAt,
-  formatTimestamp,
   getDefaultSessionName,
 } from '../sessions/rules';
 import type { SessionRecord } from '../sessions/SessionRecord';
 import { updateRecords } from '../sessions/writes';
 import type { Transaction } from '../storage/Transaction';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { listVideos, writeVideo } from '../videos/store';
 
 /**

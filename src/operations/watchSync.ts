@@ -1,15 +1,15 @@
 import type { Services } from '../services/Services';
-import { formatTimestamp } from '../sessions/rules';
 import { readSettings } from '../settings/store';
 import { keyNames } from '../storage/keyNames';
 import { StorageError } from '../storage/StorageError';
 import { listTags } from '../tags/store';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import type { Unsubscribe } from '../utils/Unsubscribe';
 import { PROTOCOL_VERSION } from '../watch/protocol';
 import { ingestWatchMessages } from './ingestWatchMessages';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
+export const MAX_RETRY_DELAY_MS = 30_000;
 
 type WatchSyncServices = Pick<Services, 'database' | 'watchLink' | 'clock'>;
 

@@ -1,6 +1,6 @@
 /**
  * The complete description of one output file. The live preview and the iOS,
- * Android and browser encoders all evaluate it, and none knows a transition by name.
+ * Android and browser encoders all evaluate it, and none depends on a transition id.
  *
  * Coordinates are normalized to 0..1 with a top-left origin. To draw a frame, fill
  * it with its background, then draw the active clip of track 0, then that of track 1:

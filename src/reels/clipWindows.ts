@@ -1,7 +1,8 @@
 import type { Mark, Session } from '../sessions/model';
 import type { Tag } from '../tags/model';
 import { clamp } from '../utils/clamp';
-import { computeAlignedStartMs, type VideoRef } from '../videos/model';
+import { computeVideoOffsetMs } from '../videos/coverage';
+import type { VideoRef } from '../videos/model';
 import { findPartitionIndex } from './findPartitionIndex';
 import {
   MIN_CLIP_DURATION_MS,
@@ -73,13 +74,10 @@ function countMarksBefore(marks: Mark[], offsetMs: number): number {
   return findPartitionIndex(marks, mark => mark.offsetMs < offsetMs);
 }
 
-export function getVideoSpan(
-  video: VideoRef,
-  { startedAt }: Session,
-): VideoSpan {
+export function getVideoSpan(video: VideoRef, session: Session): VideoSpan {
   return {
     id: video.id,
-    offsetMs: computeAlignedStartMs(video, startedAt) - Date.parse(startedAt),
+    offsetMs: computeVideoOffsetMs(video, session),
     durationMs: video.durationMs,
   };
 }

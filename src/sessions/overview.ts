@@ -8,7 +8,7 @@ import { scanLiveRecords } from './SessionRecord';
 
 const RECENT_SESSION_COUNT = 3;
 
-/** What Home needs to know without reading every session. It can always be rebuilt. */
+/** An index that lets Home render without reading every session. It can always be rebuilt. */
 const overviewSchema = z.object({
   sessionCount: z.int().nonnegative(),
   /** Latest start first. */

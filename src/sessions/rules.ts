@@ -1,5 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { i18n } from '../i18n';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import type { Mark, NewMark, Session } from './model';
 import type { MarkSummary } from './summary';
 
@@ -15,10 +16,6 @@ const WEEKDAYS = [
 
 /** The hours before this one belong to the previous day's night. */
 const DAY_START_HOUR = 4;
-
-export function formatTimestamp(timeMs: number): string {
-  return new Date(timeMs).toISOString();
-}
 
 function getDayPart(
   hour: number,

@@ -2,7 +2,7 @@ import type { Reader } from '../storage/Transaction';
 import { getSessionKey, type SessionRecord } from './SessionRecord';
 import { getSessionTombstoneKey } from './tombstones';
 
-/** What became of a session id. */
+/** The storage status of a session id. */
 export interface SessionStatus {
   /** Also set for a deleted session that can still be restored. */
   record: SessionRecord | null;

@@ -15,7 +15,7 @@ const sessionTombstoneSchema = z.union([
 ]);
 export type SessionTombstone = z.infer<typeof sessionTombstoneSchema>;
 
-/** Tells a late watch message what became of its session. */
+/** Records how a session was removed, for watch messages that arrive later. */
 export function getSessionTombstoneKey(
   sessionId: string,
 ): RecordKey<SessionTombstone | null> {

@@ -1,4 +1,5 @@
 import type { Transaction } from '../storage/Transaction';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { removeMarkPages, replaceMarks } from './markPages';
 import type { NewMark, Session } from './model';
 import { readOverview, updateOverview } from './overview';
@@ -6,7 +7,6 @@ import {
   assignMarksToSession,
   compareSessions,
   endSessionAtLastMark,
-  formatTimestamp,
 } from './rules';
 import {
   createSessionRecord,

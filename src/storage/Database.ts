@@ -18,7 +18,7 @@ const FORMAT_VERSION = 1;
 export interface StorageProblems {
   /** The data was written by a newer version of the app, so every write is refused. */
   isNewerFormat: boolean;
-  /** Invalid records that reads have met since launch, and those kept as backups. */
+  /** Invalid records that reads have skipped since launch, and those kept as backups. */
   skippedRecordCount: number;
 }
 

@@ -28,7 +28,7 @@ export interface Transaction extends Reader {
 export const backupCountKey = createRecordKey(keyNames.backupCount, z.int());
 
 export class BufferedTransaction implements Transaction {
-  /** The invalid records that reads have met, by key name. */
+  /** The invalid records that reads have skipped, by key name. */
   readonly invalidTextsByKeyName = new Map<string, string[]>();
   private readonly backupTexts: string[] = [];
   private readonly storedValueByKeyName = new Map<string, unknown>();

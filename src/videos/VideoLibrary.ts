@@ -1,5 +1,7 @@
 import { CodedError } from '../utils/CodedError';
 
+export const THUMBNAIL_MAX_SIZE_PX = 480;
+
 export interface PickedVideo {
   /** Durable reference that stays valid across restarts until `releaseVideo`. */
   assetUri: string;
@@ -32,7 +34,7 @@ export interface VideoLibrary {
     startByte: number,
     endByte: number,
   ): Promise<Uint8Array>;
-  /** Returns the image URI of the upright frame at `positionMs`, at most 480 px long. Cached. */
+  /** Returns the image URI of the upright frame at `positionMs`, at most THUMBNAIL_MAX_SIZE_PX long. Cached. */
   createThumbnail(assetUri: string, positionMs: number): Promise<string>;
   /** Copies the file at `fileUri` into the photo library. */
   saveVideo(fileUri: string): Promise<void>;

@@ -1,3 +1,4 @@
+import { formatTimestamp } from '../utils/formatTimestamp';
 import { computeAlignedStartMs, type VideoRef } from './model';
 
 /** Keeps a mark on the first or last frame out of the neighboring video. */
@@ -33,7 +34,7 @@ export function arrangeVideos(
     earliestStartMs = startMs + video.durationMs + GAP_MS;
     return {
       ...video,
-      createdAt: new Date(startMs).toISOString(),
+      createdAt: formatTimestamp(startMs),
       alignOffsetMs: 0,
       startTimeSource: null,
       alignmentState: 'confirmed',

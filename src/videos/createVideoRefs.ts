@@ -1,3 +1,4 @@
+import { formatTimestamp } from '../utils/formatTimestamp';
 import type { IdGenerator } from '../utils/IdGenerator';
 import { inheritCorrection } from './corrections';
 import type { InspectedVideo } from './inspectVideo';
@@ -26,7 +27,7 @@ function setChapterOffset(video: VideoRef, offsetMs: number): VideoRef {
     ({ source, startTime }): StartTimeCandidate => ({
       source,
       startTime: source.startsWith('headerStart')
-        ? new Date(Date.parse(startTime) + deltaMs).toISOString()
+        ? formatTimestamp(Date.parse(startTime) + deltaMs)
         : startTime,
     }),
   );

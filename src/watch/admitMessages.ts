@@ -4,7 +4,7 @@ import type { WatchMessage } from './protocol';
 import { addReceipt } from './receiptStore';
 
 /** A `deletedAt` after `nowMs` was stamped by a wrong clock, and would discard every new mark. */
-export function precedesDeletion(
+export function isBeforeDeletion(
   { ts }: WatchMessage,
   deletedAt: string,
   nowMs: number,
@@ -25,7 +25,7 @@ export async function admitMessages(
     const isNew = await addReceipt(transaction, message);
     const isDeleted =
       tombstone !== null &&
-      precedesDeletion(message, tombstone.deletedAt, nowMs);
+      isBeforeDeletion(message, tombstone.deletedAt, nowMs);
     if (isNew && !isDeleted) {
       newMessages.push(message);
     }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { formatTimestamp } from '../sessions/rules';
 import { keyNames } from '../storage/keyNames';
 import { createRecordKey, idSchema } from '../storage/RecordKey';
 import type { Reader, Transaction } from '../storage/Transaction';
+import { formatTimestamp } from '../utils/formatTimestamp';
 import type { WatchMessage } from './protocol';
 
 // A message's age on arrival is its delay plus the time by which the watch's clock is behind.

@@ -13,7 +13,7 @@ import {
 import { Emitter } from '../../src/utils/Emitter';
 import type { FakeFileStore } from './FakeFileStore';
 
-/** Writes a placeholder for each file. It can fail or hang at a chosen file. */
+/** Writes a placeholder for each file. It can fail or suspend at a chosen file. */
 export class FakeReelRenderer implements ReelRenderer {
   /** Every file that was completed, with the clips that it would show. */
   readonly renderedFiles: { path: string; clips: Clip[] }[] = [];
@@ -23,7 +23,7 @@ export class FakeReelRenderer implements ReelRenderer {
     fileIndex: number;
     raise: (path: string) => Promise<never>;
   } | null = null;
-  private rejectHungRender: ((error: EncodeError) => void) | null = null;
+  private rejectSuspendedRender: ((error: EncodeError) => void) | null = null;
 
   readonly onProgress = this.progressEmitter.subscribe;
 
@@ -42,15 +42,15 @@ export class FakeReelRenderer implements ReelRenderer {
   }
 
   /** Makes the next render stop halfway through the file with `fileIndex`, until `cancelRender`. Resolves once it has stopped. */
-  hangNextRender(fileIndex = 0): Promise<void> {
-    return new Promise(resolveHung => {
+  suspendNextRender(fileIndex = 0): Promise<void> {
+    return new Promise(resolveSuspension => {
       this.nextFault = {
         fileIndex,
         raise: path =>
           new Promise((_resolve, reject) => {
-            this.rejectHungRender = reject;
+            this.rejectSuspendedRender = reject;
             this.progressEmitter.emit({ path, fraction: 0.5 });
-            resolveHung();
+            resolveSuspension();
           }),
       };
     });
@@ -79,7 +79,9 @@ export class FakeReelRenderer implements ReelRenderer {
   }
 
   cancelRender(): void {
-    this.rejectHungRender?.(new EncodeError('cancelled', 'Render cancelled'));
-    this.rejectHungRender = null;
+    this.rejectSuspendedRender?.(
+      new EncodeError('cancelled', 'Render cancelled'),
+    );
+    this.rejectSuspendedRender = null;
   }
 }

@@ -17,7 +17,10 @@ import {
 } from '../../src/operations/mergeSessions';
 import { runStartup } from '../../src/operations/runStartup';
 import { endSession } from '../../src/operations/sessionOperations';
-import { startWatchSync } from '../../src/operations/watchSync';
+import {
+  MAX_RETRY_DELAY_MS,
+  startWatchSync,
+} from '../../src/operations/watchSync';
 import { SessionError } from '../../src/sessions/model';
 import type { Unsubscribe } from '../../src/utils/Unsubscribe';
 import { PROTOCOL_VERSION, type WatchMessage } from '../../src/watch/protocol';
@@ -32,10 +35,9 @@ import {
   readAllSessions,
   waitForDatabase,
 } from '../readDatabase';
-import { MarkLedger } from './MarkLedger';
+import { ReferenceModel } from './ReferenceModel';
 
 const STEP_DURATION_MS = 400;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 function pickItem<Item>(items: Item[], choice: number): Item | undefined {
   return items[choice % items.length];
@@ -43,10 +45,10 @@ function pickItem<Item>(items: Item[], choice: number): Item | undefined {
 
 /**
  * The watch's state machine and the phone's real sync and storage, joined by a channel that
- * the schedule controls. Each action takes a `choice` that selects its object. Needs fake timers.
+ * the schedule controls. `choice` selects the target of an action, modulo the target count. Needs fake timers.
  */
 export class SyncSimulation {
-  readonly ledger = new MarkLedger();
+  readonly referenceModel = new ReferenceModel();
   services: TestServices = createTestServices();
 
   private readonly transfersInFlight: WatchMessage[][] = [];
@@ -60,7 +62,10 @@ export class SyncSimulation {
         this.transfersInFlight.push(messages);
         for (const message of messages) {
           if (message.type === 'mark') {
-            this.ledger.addConfirmedMark(message.markId, message.sessionId);
+            this.referenceModel.addConfirmedMark(
+              message.markId,
+              message.sessionId,
+            );
           }
         }
       },
@@ -118,19 +123,19 @@ export class SyncSimulation {
         await this.pickSessionId(choice + 1),
       ];
       const merged = await mergeSessions(this.services, sourceIds);
-      this.ledger.addMerge(merged.id, sourceIds);
+      this.referenceModel.addMerge(merged.id, sourceIds);
     },
     deleteSession: async (choice: number): Promise<void> => {
       const sessionId = await this.pickSessionId(choice);
       const visibleMarks = await readAllMarks(this.services);
       await deleteSessions(this.services, [sessionId]);
-      const undoInLedger = this.ledger.addSessionDeletion(
+      const undoInModel = this.referenceModel.addSessionDeletion(
         sessionId,
         visibleMarks,
       );
       this.undoDeletion = async () => {
         await restoreSessions(this.services, [sessionId]);
-        undoInLedger();
+        undoInModel();
         this.undoDeletion = null;
       };
     },
@@ -143,12 +148,12 @@ export class SyncSimulation {
         ...location,
         changes: { note, offsetMs: choice * 100 },
       });
-      this.ledger.updateMark(location.markId, { note });
+      this.referenceModel.updateMark(location.markId, { note });
     },
     deleteMark: async (choice: number): Promise<void> => {
       const location = await this.pickMark(choice);
       await deleteMark(this.services, location);
-      this.ledger.updateMark(location.markId, { isDeleted: true });
+      this.referenceModel.updateMark(location.markId, { isDeleted: true });
     },
     deleteAll: async (): Promise<void> => {
       // A restart clears scheduled failures, so the deletion is certain to succeed.
@@ -156,7 +161,7 @@ export class SyncSimulation {
       await waitForDatabase(this.services);
       const visibleMarks = await readAllMarks(this.services);
       await deleteAllData(this.services);
-      this.ledger.addDeletionOfAllData(visibleMarks);
+      this.referenceModel.addDeletionOfAllData(visibleMarks);
     },
   };
 

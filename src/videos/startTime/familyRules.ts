@@ -13,7 +13,7 @@ const MIN_REAL_TIME_FPS = 20;
 const MAX_REAL_TIME_FPS = 61;
 const MIN_SLOW_MOTION_FACTOR = 1.5;
 
-export interface FamilyVerdict {
+interface FamilyRuleResult {
   /** The sources that this family's start comes from, best first. */
   sources: StartTimeSource[];
   /** The sources that need no confirmation, unless the video is edited. */
@@ -27,7 +27,7 @@ type FamilyRule = (
   evidence: Evidence,
   readings: Readings,
   overlapsSession: (startTimeMs: number) => boolean,
-) => FamilyVerdict;
+) => FamilyRuleResult;
 
 const applyAppleRule: FamilyRule = evidence => {
   const hasHandler = (name: string) =>
@@ -112,7 +112,7 @@ const applyGoProRule: FamilyRule = (evidence, _, overlapsSession) => {
     ? ['headerStartUtc', 'headerStartLocal']
     : ['headerStartLocal', 'headerStartUtc'];
   const gpsStart = computeGpsStart(evidence.gpsReadings);
-  // A receiver without a fix is believed only when its time falls in the session.
+  // A GPS time without a fix is used only when it falls in the session.
   return gpsStart && (gpsStart.hasFix || overlapsSession(gpsStart.startTimeMs))
     ? {
         sources: ['gps', ...clockSources],

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { formatTimestamp } from '../../utils/formatTimestamp';
 import type { StartTimeCandidate, StartTimeSource } from '../model';
 import { createCameraId, detectCameraFamily } from './cameraFamily';
 import type { Evidence } from './Evidence';
@@ -58,13 +59,13 @@ export function resolveStartTime(
     utcOffsetMinutes,
     chapterOffsetMs,
   );
-  const verdict = FAMILY_RULES[family](
+  const ruleResult = FAMILY_RULES[family](
     evidence,
     plainReadings,
     startTimeMs => getGapMs(startTimeMs) === 0,
   );
-  const { sources, trustedSources = [], isEdited = false } = verdict;
-  const readings = { ...plainReadings, ...verdict.readings };
+  const { sources, trustedSources = [], isEdited = false } = ruleResult;
+  const readings = { ...plainReadings, ...ruleResult.readings };
 
   const candidates = [
     ...new Set([...sources, ...(Object.keys(readings) as StartTimeSource[])]),
@@ -72,7 +73,7 @@ export function resolveStartTime(
     const timeMs = readings[source];
     return timeMs === null
       ? []
-      : [{ source, startTime: new Date(Math.round(timeMs)).toISOString() }];
+      : [{ source, startTime: formatTimestamp(Math.round(timeMs)) }];
   });
   const ownCandidates = candidates.filter(({ source }) =>
     sources.includes(source),
@@ -81,7 +82,7 @@ export function resolveStartTime(
   const findWithin = (list: StartTimeCandidate[], maxGapMs: number) =>
     list.find(({ startTime }) => getGapMs(Date.parse(startTime)) <= maxGapMs);
 
-  // A trusted time that misses the session stands: the video is from another time.
+  // A trusted time outside the session is kept: the video is from another time.
   const [best] = ownCandidates;
   const isTrusted =
     best !== undefined && trustedSources.includes(best.source) && !isEdited;

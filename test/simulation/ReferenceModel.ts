@@ -5,12 +5,12 @@ interface ConfirmedMark {
   /** The user's note and whether they deleted the mark. */
   note: string;
   isDeleted: boolean;
-  /** Standing deletions that came after the tap and before the mark was visible. */
+  /** Deletions, not undone, that came after the tap and before the mark was visible. */
   deletionCount: number;
 }
 
-/** An account, independent of the app's storage, of what should have become of each watch mark. */
-export class MarkLedger {
+/** The expected state of each watch mark, computed independently of the app's storage. */
+export class ReferenceModel {
   private readonly markById = new Map<string, ConfirmedMark>();
   private readonly sourceIdsByMergedId = new Map<string, string[]>();
 
@@ -66,7 +66,7 @@ export class MarkLedger {
     visibleMarks.forEach(({ id }) => this.updateMark(id, { isDeleted: true }));
   }
 
-  /** Describes each way in which `storedMarks` differ from the account. */
+  /** Describes each way in which `storedMarks` differ from the expected state. */
   findViolations(storedMarks: Mark[]): string[] {
     return [...this.markById].flatMap(([id, expected]) => {
       const copies = storedMarks.filter(mark => mark.id === id);
