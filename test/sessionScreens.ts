@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import type { TestInstance } from 'test-renderer';
-import type { Mark, Session } from '../src/sessions/model';
 import { pressButton, pressControl } from './controls';
 
 const TIMELINE_ROW_NAME = /^[\d:]+\.\d, /;

@@ -17,10 +17,17 @@ it('check 7: a mark at 00:20 with 5 s before and 3 s after gives a clip from 15 
   expect(getPlayerProps()[0]).toMatchObject({ positionSec: 15 });
 });
 
-it('check 9: the picker shows 12 transitions, and the preview plays the chosen one', async () => {
+it('check 9: the picker shows 12 transitions', async () => {
+  await openClipsStep();
+
+  await pressButton('Transition after Goal at 00:20: Crossfade');
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(12);
+});
+
+it('check 9: the preview plays the chosen transition', async () => {
   const { clock } = await openClipsStep();
   await pressButton('Transition after Goal at 00:20: Crossfade');
-  expect(await screen.findAllByRole('radio')).toHaveLength(12);
 
   await pressControl('radio', 'Slide left');
   await screen.findByRole('radio', { name: 'Slide left', checked: true });
