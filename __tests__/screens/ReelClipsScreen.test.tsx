@@ -146,7 +146,7 @@ describe('trimming', () => {
   it('changes the time before every mark', async () => {
     await openClipsStep();
     await pressButton('Timing');
-    await pressButton('Decrease Before the mark');
+    await pressButton('Decrease Before a mark');
     await expectText('3 clips · 0:20');
   });
 });

@@ -87,7 +87,7 @@ test('clips: a long session', async ({ preview, capture }) => {
   await openClipsStep(preview, 'Serve practice');
   await preview.pressButton('Timing');
   for (let count = 0; count < 4; count += 1) {
-    await preview.pressButton('Increase Before the mark');
+    await preview.pressButton('Increase Before a mark');
   }
   await closeSheet(preview);
   await preview.pressButton('Length');

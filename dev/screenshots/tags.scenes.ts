@@ -27,7 +27,7 @@ test('tags', async ({ page, preview, capture }) => {
   await preview.phone.getByRole('switch', { name: 'Own clip length' }).click();
   await preview.setFault('Fail the next write');
   await preview.pressButton('Save');
-  await preview.getButton('Retry').scrollIntoViewIfNeeded();
+  await expect(preview.getButton('Retry')).toBeInViewport();
   await capture('tags-write-failed');
 
   await preview.pressButton('Retry');

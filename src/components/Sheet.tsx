@@ -36,6 +36,8 @@ interface SheetProps {
   visibleTopHeight?: number;
   /** Leaves vertical drags on the content to a list that scrolls by itself. */
   hasNestedList?: boolean;
+  /** Scrolls a tall sheet to its end when it grows, for an error that appears there. */
+  shouldRevealEnd?: boolean;
   children: ReactNode;
 }
 
@@ -56,6 +58,7 @@ function OpenSheet({
   isDismissible = true,
   visibleTopHeight,
   hasNestedList = false,
+  shouldRevealEnd = false,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -124,6 +127,7 @@ function OpenSheet({
         title={title}
         titleAction={titleAction}
         onEscape={dismissSheet}
+        shouldRevealEnd={shouldRevealEnd}
       >
         {children}
       </SheetContent>

@@ -24,6 +24,7 @@ interface SheetContentProps {
   titleAction: ReactNode;
   /** VoiceOver's escape gesture. */
   onEscape: (() => void) | undefined;
+  shouldRevealEnd: boolean;
   children: ReactNode;
 }
 
@@ -32,6 +33,7 @@ export default function SheetContent({
   title,
   titleAction,
   onEscape,
+  shouldRevealEnd,
   children,
 }: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -54,6 +56,12 @@ export default function SheetContent({
     }
   }
 
+  function revealEnd(): void {
+    if (shouldRevealEnd) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <BottomSheetScrollView
       ref={scrollViewRef}
@@ -67,6 +75,7 @@ export default function SheetContent({
         aria-label={title}
         collapsable={false}
         onAccessibilityEscape={onEscape}
+        onLayout={revealEnd}
         style={[
           styles.dialog,
           !isOpen && styles.closing,

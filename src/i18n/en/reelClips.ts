@@ -118,8 +118,6 @@ export const reelClips = {
     count: '{{includedCount}} of {{markCount}}',
   },
   timing: {
-    preSec: 'Before the mark',
-    postSec: 'After the mark',
     message:
       'For this reel only. Your trims and a tag’s own times stay as they are.',
   },

@@ -83,11 +83,13 @@ export default function VideoStep({
           ) : (
             <>
               {importStatus}
-              <EmptyState
-                icon="video"
-                title={t('reelVideo.emptyTitle', { name: session.name })}
-                message={t('reelVideo.emptyMessage')}
-              />
+              {!videoImport.isImporting && (
+                <EmptyState
+                  icon="video"
+                  title={t('reelVideo.emptyTitle', { name: session.name })}
+                  message={t('reelVideo.emptyMessage')}
+                />
+              )}
             </>
           )}
         </ScrollView>
