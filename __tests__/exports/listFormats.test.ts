@@ -141,4 +141,8 @@ describe('formatJson', () => {
       ],
     });
   });
+
+  it('writes an empty array for a session without marks', () => {
+    expect(JSON.parse(formatJson(createSource()))).toMatchObject({ marks: [] });
+  });
 });

@@ -38,7 +38,7 @@ export default function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} shouldRevealEnd={hasWriteFailed}>
+    <Sheet {...sheetProps} shouldScrollToEnd={hasWriteFailed}>
       {message !== undefined && (
         <AppText color="onSurfaceVariant">{message}</AppText>
       )}

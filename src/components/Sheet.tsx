@@ -37,7 +37,7 @@ interface SheetProps {
   /** Leaves vertical drags on the content to a list that scrolls by itself. */
   hasNestedList?: boolean;
   /** Scrolls a tall sheet to its end when it grows, for an error that appears there. */
-  shouldRevealEnd?: boolean;
+  shouldScrollToEnd?: boolean;
   children: ReactNode;
 }
 
@@ -58,7 +58,7 @@ function OpenSheet({
   isDismissible = true,
   visibleTopHeight,
   hasNestedList = false,
-  shouldRevealEnd = false,
+  shouldScrollToEnd = false,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -127,7 +127,7 @@ function OpenSheet({
         title={title}
         titleAction={titleAction}
         onEscape={dismissSheet}
-        shouldRevealEnd={shouldRevealEnd}
+        shouldScrollToEnd={shouldScrollToEnd}
       >
         {children}
       </SheetContent>

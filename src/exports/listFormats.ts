@@ -43,11 +43,18 @@ export function formatCsv(source: ExportSource): string {
   return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
 }
 
+/** One mark per line: smaller than indented JSON, and still readable. */
 export function formatJson(source: ExportSource): string {
-  const marks = joinMarksWithTags(source).map(({ mark, tag }) => ({
-    ...mark,
-    tagName: tag?.name ?? null,
-    tagColorHex: tag?.colorHex ?? null,
-  }));
-  return `${JSON.stringify({ session: source.session, marks }, null, 2)}\n`;
+  let marksText = '';
+  for (const { mark, tag } of joinMarksWithTags(source)) {
+    const separator = marksText === '' ? '' : ',\n';
+    marksText +=
+      separator +
+      JSON.stringify({
+        ...mark,
+        tagName: tag?.name ?? null,
+        tagColorHex: tag?.colorHex ?? null,
+      });
+  }
+  return `{"session":${JSON.stringify(source.session)},\n"marks":[\n${marksText}\n]}\n`;
 }

@@ -2,7 +2,8 @@ import { i18n } from '../i18n';
 import { getVideoSpan, type VideoSpan } from '../reels/clipWindows';
 import type { ClipMark } from '../reels/model';
 import type { Tag } from '../tags/model';
-import { computeAlignedStartMs, type VideoRef } from '../videos/model';
+import { sortVideosByStart } from '../videos/arrangeVideos';
+import type { VideoRef } from '../videos/model';
 import { computeExportWindows, resolveOriginVideo } from './clipSource';
 import type { ExportSource } from './ExportSource';
 import { joinMarksWithTags } from './listFormats';
@@ -63,13 +64,10 @@ export function selectAlignedVideos(
   videos: VideoRef[],
   sessionStartedAt: string,
 ): VideoRef[] {
-  return videos
-    .filter(video => video.alignmentState !== 'unconfirmed')
-    .sort(
-      (first, second) =>
-        computeAlignedStartMs(first, sessionStartedAt) -
-        computeAlignedStartMs(second, sessionStartedAt),
-    );
+  return sortVideosByStart(
+    videos.filter(video => video.alignmentState !== 'unconfirmed'),
+    sessionStartedAt,
+  );
 }
 
 /** Returns the earliest of the videos that hold the most marks, or null when none holds any. */

@@ -24,7 +24,7 @@ interface SheetContentProps {
   titleAction: ReactNode;
   /** VoiceOver's escape gesture. */
   onEscape: (() => void) | undefined;
-  shouldRevealEnd: boolean;
+  shouldScrollToEnd: boolean;
   children: ReactNode;
 }
 
@@ -33,7 +33,7 @@ export default function SheetContent({
   title,
   titleAction,
   onEscape,
-  shouldRevealEnd,
+  shouldScrollToEnd,
   children,
 }: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -56,8 +56,8 @@ export default function SheetContent({
     }
   }
 
-  function revealEnd(): void {
-    if (shouldRevealEnd) {
+  function scrollToEnd(): void {
+    if (shouldScrollToEnd) {
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
   }
@@ -75,7 +75,7 @@ export default function SheetContent({
         aria-label={title}
         collapsable={false}
         onAccessibilityEscape={onEscape}
-        onLayout={revealEnd}
+        onLayout={scrollToEnd}
         style={[
           styles.dialog,
           !isOpen && styles.closing,

@@ -95,7 +95,7 @@ export default function AlignStep({
   }
 
   /** On a small phone, brings "This frame is the mark" into view. */
-  function revealControls(): void {
+  function scrollToControls(): void {
     const { viewportHeight, controlsBottom } = layoutRef.current;
     const y = Math.max(0, controlsBottom - viewportHeight);
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
@@ -135,7 +135,7 @@ export default function AlignStep({
         marks={positionedMarks}
         clipRange={clipWindow}
         onPlay={playFromPlayhead}
-        onScrubStart={revealControls}
+        onScrubStart={scrollToControls}
       >
         <VideoPill videos={videos} video={video} onSelect={onSelectVideo} />
       </VideoScrubber>

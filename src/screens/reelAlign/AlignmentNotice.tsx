@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useIsScreenTall } from '../../hooks/useIsScreenTall';
 import type { ReelSource } from '../../reels/clipWindows';
 import { formatDateTime } from '../../utils/formatDate';
+import { formatTimestamp } from '../../utils/formatTimestamp';
 import { getAlignmentStatus } from '../../videos/coverage';
 import { computeAlignedStartMs, type VideoRef } from '../../videos/model';
 
@@ -28,7 +29,7 @@ export default function AlignmentNotice({
     source: t(`reelAlign.source.${video.startTimeSource ?? 'captureDate'}`),
     coverage: t('reelAlign.coverage', { coveredCount, count: marks.length }),
     time: formatDateTime(
-      new Date(computeAlignedStartMs(video, session.startedAt)).toISOString(),
+      formatTimestamp(computeAlignedStartMs(video, session.startedAt)),
       clock,
     ),
   };

@@ -49,7 +49,7 @@ export default function MarkButtons({
   useAnnouncement(lastMarkText);
 
   // The position is taken at touch-down and stored at release, since a touch can become a scroll.
-  function rememberPosition(): void {
+  function storePosition(): void {
     touchDownPositionMsRef.current = controller.getCurrentPositionMs();
   }
 
@@ -66,7 +66,7 @@ export default function MarkButtons({
     <>
       <Touchable
         aria-label={t('videoMarking.mark')}
-        onPressIn={rememberPosition}
+        onPressIn={storePosition}
         onPress={() => storeMark(null)}
         style={[
           styles.markButton,
@@ -85,7 +85,7 @@ export default function MarkButtons({
           <Touchable
             key={id}
             aria-label={t('videoMarking.markWithTag', { name })}
-            onPressIn={rememberPosition}
+            onPressIn={storePosition}
             onPress={() => storeMark(id)}
             style={[
               styles.tagButton,
