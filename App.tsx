@@ -4,7 +4,7 @@ import AppProviders from './src/components/AppProviders';
 import StartupGate from './src/components/StartupGate';
 import RootNavigator from './src/navigation/RootNavigator';
 import type { Services } from './src/services/Services';
-import { useTheme } from './src/theme';
+import { useSystemTheme } from './src/theme';
 
 /** The entry point supplies `services` and the safe area context. */
 export default function App({
@@ -12,7 +12,7 @@ export default function App({
 }: {
   services: Services;
 }): ReactElement {
-  const { isDark } = useTheme();
+  const { isDark } = useSystemTheme();
   return (
     <AppProviders services={services}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

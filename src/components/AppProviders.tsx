@@ -7,6 +7,7 @@ import { ServicesContext } from '../context/ServicesContext';
 import { createQueryClient } from '../hooks/createQueryClient';
 import { i18n } from '../i18n';
 import type { Services } from '../services/Services';
+import { ThemeContext, useSystemTheme } from '../theme';
 import ErrorBoundary from './ErrorBoundary';
 
 interface AppProvidersProps {
@@ -19,12 +20,15 @@ export default function AppProviders({
   children,
 }: AppProvidersProps): ReactElement {
   const [queryClient] = useState(() => createQueryClient(services.database));
+  const theme = useSystemTheme();
   return (
     <GestureHandlerRootView style={styles.root}>
       <I18nextProvider i18n={i18n}>
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>
-            <ErrorBoundary>{children}</ErrorBoundary>
+            <ThemeContext value={theme}>
+              <ErrorBoundary>{children}</ErrorBoundary>
+            </ThemeContext>
           </QueryClientProvider>
         </ServicesContext>
       </I18nextProvider>

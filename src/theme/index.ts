@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
@@ -13,7 +14,15 @@ export interface Theme {
 const darkTheme: Theme = { isDark: true, colors: darkColors };
 const lightTheme: Theme = { isDark: false, colors: lightColors };
 
+/** Spares each text and icon its own subscription to the system's appearance. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Follows the system's appearance. Components inside AppProviders call `useTheme` instead. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
