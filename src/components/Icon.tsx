@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -142,7 +142,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export default function Icon({
+export default memo(function Icon({
   name,
   size = 24,
   color = 'onSurface',
@@ -150,4 +150,4 @@ export default function Icon({
   const { colors } = useTheme();
   const LucideIcon = icons[name];
   return <LucideIcon size={size} color={colors[color]} aria-hidden />;
-}
+});

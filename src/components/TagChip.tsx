@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   useTagAppearance,
@@ -9,7 +9,7 @@ import AppText from './AppText';
 import ColorDot from './ColorDot';
 
 /** A tag's name on its color. Without a tag it reads "Untagged". */
-export default function TagChip({
+export default memo(function TagChip({
   tag,
 }: {
   tag: TagAppearance | null | undefined;
@@ -26,7 +26,7 @@ export default function TagChip({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Line } from 'react-native-svg';
 import { useTags } from '../hooks/useTags';
@@ -9,6 +9,9 @@ import { clamp } from '../utils/clamp';
 const TICK_WIDTH = 3.5;
 const EDGE_MARGIN_PERCENT = 1;
 
+// A nudge moves most ticks by less than the precision of `x`, so their props do not change.
+const TickLine = memo(Line);
+
 interface TickStripProps {
   ticks: readonly Tick[];
   durationMs: number;
@@ -16,7 +19,7 @@ interface TickStripProps {
 }
 
 /** A session's marks along its duration, in their tags' colors. */
-export default function TickStrip({
+export default memo(function TickStrip({
   ticks,
   durationMs,
   height = 16,
@@ -43,7 +46,7 @@ export default function TickStrip({
         const percent = (100 * offsetMs) / Math.max(durationMs, 1);
         const x = `${clamp(percent, EDGE_MARGIN_PERCENT, 100 - EDGE_MARGIN_PERCENT).toFixed(2)}%`;
         return (
-          <Line
+          <TickLine
             key={tickIndex}
             x1={x}
             x2={x}
@@ -57,4 +60,4 @@ export default function TickStrip({
       })}
     </Svg>
   );
-}
+});

@@ -8,6 +8,7 @@ import IconButton from '../../components/IconButton';
 import Touchable from '../../components/Touchable';
 import VideoThumbnail from '../../components/VideoThumbnail';
 import { useOpenReel } from '../../hooks/useOpenReel';
+import { usePauseWhileCovered } from '../../hooks/usePauseWhileCovered';
 import { useDiscardReel } from '../../hooks/useReels';
 import { useSession } from '../../hooks/useSessions';
 import { useSessionVideos } from '../../hooks/useSessionVideos';
@@ -24,9 +25,8 @@ export default function DraftCard({
   const discardReel = useDiscardReel();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const session = useSession(reel.sessionId).data?.session;
-  const video = useSessionVideos(reel.sessionId).data?.find(({ id }) =>
-    reel.videoRefIds.includes(id),
-  );
+  const videos = useSessionVideos(reel.sessionId, usePauseWhileCovered());
+  const video = videos.data?.find(({ id }) => reel.videoRefIds.includes(id));
   if (!session || !video) {
     return null;
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -15,7 +15,7 @@ import {
   spacing,
 } from '../../theme';
 
-export default function HomeHeader(): ReactElement {
+export default memo(function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -49,7 +49,7 @@ export default function HomeHeader(): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({

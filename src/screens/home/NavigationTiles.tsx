@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -9,7 +9,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useTags } from '../../hooks/useTags';
 import { spacing } from '../../theme';
 
-export default function NavigationTiles({
+export default memo(function NavigationTiles({
   sessionCount,
 }: {
   sessionCount: number | undefined;
@@ -49,7 +49,7 @@ export default function NavigationTiles({
       />
     </View>
   );
-}
+});
 
 interface TileProps {
   icon: IconName;

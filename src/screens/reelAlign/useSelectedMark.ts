@@ -46,8 +46,17 @@ export function useSelectedMark(
     }
   }, [controller, positionMs]);
 
+  function selectMark(markId: string | null): void {
+    // Each nudge selects the same mark again, and a new object would cost an extra render.
+    setChoice(current =>
+      current?.videoId === video.id && current.markId === markId
+        ? current
+        : { videoId: video.id, markId },
+    );
+  }
+
   return [
     mark ? { mark, markIndex: marks.indexOf(mark), clipWindow } : null,
-    markId => setChoice({ videoId: video.id, markId }),
+    selectMark,
   ];
 }

@@ -72,7 +72,12 @@ export default function ClipsStep({
           actions={actions}
           header={
             editor.clips.length > 0 ? (
-              <Toolbar editor={editor} onOpenSheet={openSheet} />
+              <Toolbar
+                outputShape={editor.reel.outputShape}
+                targetDurationSec={editor.reel.targetDurationSec}
+                canReorder={editor.includedClips.length > 1}
+                onOpenSheet={openSheet}
+              />
             ) : null
           }
           bottomInset={bottomInset}

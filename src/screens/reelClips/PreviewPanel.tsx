@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentRef, ReactElement, Ref } from 'react';
+import { useMemo, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
@@ -43,10 +43,12 @@ export default function PreviewPanel({
   const insets = useSafeAreaInsets();
   const playback = usePlaybackProblem(editor);
 
-  const outputSize = computeOutputSize(plan, {
+  const { width, height } = computeOutputSize(plan, {
     width: appFrame.width - insets.left - insets.right - 2 * spacing.md,
     height: appFrame.height - insets.top - insets.bottom,
   });
+  // A new object would render the players again and restart their animated styles.
+  const outputSize = useMemo(() => ({ width, height }), [width, height]);
   const shownProblem = problem ?? playback.problem;
 
   return (

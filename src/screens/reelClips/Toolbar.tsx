@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Reel } from '../../reels/model';
 import { createStylesHook, radius, spacing } from '../../theme';
 import type { SheetName } from './sheets/EditorSheets';
 import ToolButton from './ToolButton';
-import type { ClipEditor } from './useClipEditor';
 
 const TOOLS = [
   { name: 'shape', icon: 'ratio' },
@@ -15,23 +15,27 @@ const TOOLS = [
 ] as const;
 
 interface ToolbarProps {
-  editor: ClipEditor;
+  outputShape: Reel['outputShape'];
+  targetDurationSec: Reel['targetDurationSec'];
+  canReorder: boolean;
   onOpenSheet: (name: SheetName) => void;
 }
 
 /** The settings that apply to the whole reel. A chosen shape or length replaces its tool's name. */
-export default function Toolbar({
-  editor: { reel, includedClips },
+export default memo(function Toolbar({
+  outputShape,
+  targetDurationSec,
+  canReorder,
   onOpenSheet,
 }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const values: Partial<Record<SheetName, string>> = {
-    shape: reel.outputShape === 'original' ? undefined : reel.outputShape,
+    shape: outputShape === 'original' ? undefined : outputShape,
     length:
-      reel.targetDurationSec === null
+      targetDurationSec === null
         ? undefined
-        : t('common.seconds', { value: reel.targetDurationSec }),
+        : t('common.seconds', { value: targetDurationSec }),
   };
   return (
     <View style={styles.toolbar}>
@@ -47,14 +51,14 @@ export default function Toolbar({
               value ? t('reelClips.tools.withValue', { tool, value }) : tool
             }
             isActive={value !== undefined}
-            disabled={name === 'order' && includedClips.length < 2}
+            disabled={name === 'order' && !canReorder}
             onPress={() => onOpenSheet(name)}
           />
         );
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../hooks/queryKeys';
 import type { Problem } from './ProblemView';
@@ -19,14 +19,14 @@ export function usePlaybackProblem({
   const queryClient = useQueryClient();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const reportError = () => {
+  const reportError = useCallback(() => {
     preview.controller.pause();
     setHasFailed(true);
     // The file may have been deleted since the screen opened.
     void queryClient.invalidateQueries({
       queryKey: queryKeys.missingAssets(videos.map(video => video.assetUri)),
     });
-  };
+  }, [preview, queryClient, videos]);
 
   const problem = {
     title: t('reelClips.problems.playbackFailed.title'),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -16,7 +16,7 @@ interface SessionHeaderProps {
 }
 
 /** The top bar, with the actions on the whole session and their sheets. */
-export default function SessionHeader({
+export default memo(function SessionHeader({
   session,
   hasTitle,
 }: SessionHeaderProps): ReactElement {
@@ -64,4 +64,4 @@ export default function SessionHeader({
       />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import ChoiceChip from '../../components/ChoiceChip';
@@ -27,7 +27,7 @@ interface TagFilterProps {
 }
 
 /** One chip for all marks, and one for each tag that the session uses. */
-export default function TagFilter({
+export default memo(function TagFilter({
   summary,
   tags,
   filter,
@@ -70,7 +70,7 @@ export default function TagFilter({
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { gap: spacing.sm, paddingHorizontal: spacing.md },

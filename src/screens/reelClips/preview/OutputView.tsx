@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -27,8 +27,12 @@ interface OutputViewProps {
   onError: () => void;
 }
 
+interface TrackLayerProps extends OutputViewProps {
+  player: TrackPlayer;
+}
+
 /** The picture that the export would have at the playhead: a background and one layer per track. */
-export default function OutputView(props: OutputViewProps): ReactElement {
+export default memo(function OutputView(props: OutputViewProps): ReactElement {
   const { controller, frame, visiblePlan } = props.preview;
   const backgroundStyle = useAnimatedStyle(() => {
     const plan = visiblePlan.get();
@@ -48,16 +52,12 @@ export default function OutputView(props: OutputViewProps): ReactElement {
       ))}
     </Animated.View>
   );
-}
+});
 
-function TrackLayer({
-  size,
-  ...videoProps
-}: OutputViewProps & { player: TrackPlayer }): ReactElement {
+function TrackLayer({ size, ...videoProps }: TrackLayerProps): ReactElement {
   const { preview, player } = videoProps;
   const { frame, visiblePlan } = preview;
   const { track } = player;
-  const clip = usePreviewValue(preview, () => player.clip);
   const values = useDerivedValue(() => {
     const plan = visiblePlan.get();
     const layers = plan ? evaluateLayers(plan, frame.get()) : [];
@@ -67,16 +67,24 @@ function TrackLayer({
   });
   return (
     <LayerView values={values} size={size} canBlur testID="track-layer">
-      {clip && (
-        <SourceFrame framing={clip}>
-          <TrackVideo
-            key={clip.sourceUri}
-            sourceUri={clip.sourceUri}
-            {...videoProps}
-          />
-        </SourceFrame>
-      )}
+      <TrackClip {...videoProps} />
     </LayerView>
+  );
+}
+
+/** Subscribes below LayerView, so that a change of clip does not render its animated views again. */
+function TrackClip(props: Omit<TrackLayerProps, 'size'>): ReactElement | null {
+  const clip = usePreviewValue(props.preview, () => props.player.clip);
+  return (
+    clip && (
+      <SourceFrame framing={clip}>
+        <TrackVideo
+          key={clip.sourceUri}
+          sourceUri={clip.sourceUri}
+          {...props}
+        />
+      </SourceFrame>
+    )
   );
 }
 
