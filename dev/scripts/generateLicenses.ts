@@ -2,9 +2,10 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 
-/** Joins the lines of each paragraph, since license files are wrapped for a terminal. */
+/** Drops rules and joins the lines of each paragraph, since license files are wrapped for a terminal. */
 function readLicenseText(path: string): string {
   return readFileSync(path, 'utf8')
+    .replace(/[-=]{4,}/g, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
