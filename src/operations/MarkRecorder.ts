@@ -12,6 +12,7 @@ import { readSettings } from '../settings/store';
 import { Emitter } from '../utils/Emitter';
 import { formatTimestamp } from '../utils/formatTimestamp';
 import { storeMark } from './markOperations';
+import { revokeAssumedAlignments } from './revokeAssumedAlignments';
 import { endSession } from './sessionOperations';
 
 export type TapResult =
@@ -105,6 +106,7 @@ export class MarkRecorder {
       const mark = await database.write(async transaction => {
         this.isHapticsEnabled = (await readSettings(transaction)).haptics;
         const record = await requireLiveRecord(transaction, tap.sessionId);
+        await revokeAssumedAlignments(transaction, tap.sessionId);
         return storeMark(transaction, record, tap.mark, clock.getTimeMs());
       });
       return { status: 'stored', mark };

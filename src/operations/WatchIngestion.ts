@@ -27,6 +27,7 @@ import { admitMessages, isBeforeDeletion } from '../watch/admitMessages';
 import { updateClockLag } from '../watch/clockLag';
 import type { WatchMessage } from '../watch/protocol';
 import { hasReceipt } from '../watch/receiptStore';
+import { revokeAssumedAlignments } from './revokeAssumedAlignments';
 import { extendSessionStart, storeMarks } from './sessionSpan';
 
 type MessageOf<Type> = Extract<WatchMessage, { type: Type }>;
@@ -149,6 +150,7 @@ export class WatchIngestion {
     }
     for (const { record, marks } of this.batchBySessionId.values()) {
       await storeMarks(this.transaction, record, marks, this.clock.getTimeMs());
+      await revokeAssumedAlignments(this.transaction, record.session.id);
     }
   }
 

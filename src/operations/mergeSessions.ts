@@ -18,6 +18,7 @@ import { addSession, replaceWithTombstone } from '../sessions/writes';
 import type { Reader } from '../storage/Transaction';
 import { readTagIdResolver } from '../tags/store';
 import { formatTimestamp } from '../utils/formatTimestamp';
+import { revokeAssumedAlignments } from './revokeAssumedAlignments';
 import { moveVideos } from './sessionSpan';
 
 export type MergeRefusal =
@@ -145,6 +146,9 @@ export function mergeSessions(
     };
     await addSession(transaction, session, plan.marks);
     for (const source of plan.sources) {
+      if (plan.marks.length > source.summary.markCount) {
+        await revokeAssumedAlignments(transaction, source.session.id);
+      }
       await moveVideos(transaction, source.session, session);
       for (const reel of await listReels(transaction, source.session.id)) {
         await writeReel(transaction, { ...reel, sessionId: session.id });

@@ -85,13 +85,13 @@ export function updateReelVideos(
   });
 }
 
-/** Prepares the videos of a session without marks for marking while watching. */
+/** Prepares a reel's videos for marking while watching. Does nothing when the session has marks. */
 export function prepareVideoMarking(
   services: Pick<Services, 'database'>,
   reelId: string,
 ): Promise<void> {
-  return updateReelVideos(services, reelId, ({ videos, session }) =>
-    arrangeVideos(videos, session.startedAt),
+  return updateReelVideos(services, reelId, ({ videos, session, marks }) =>
+    marks.length === 0 ? arrangeVideos(videos, session.startedAt) : [],
   );
 }
 

@@ -38,6 +38,7 @@ export function arrangeVideos(
       alignOffsetMs: 0,
       startTimeSource: null,
       alignmentState: 'confirmed',
+      isAlignmentAssumed: true,
       cameraId: null,
     };
   });

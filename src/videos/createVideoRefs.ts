@@ -80,6 +80,7 @@ export function createVideoRefs(
       alignmentState: resolution.needsConfirmation
         ? 'unconfirmed'
         : 'automatic',
+      isAlignmentAssumed: false,
       isEdited: resolution.isEdited,
       cameraId: resolution.cameraId,
       chapter: file.chapter && { ...file.chapter, offsetMs },

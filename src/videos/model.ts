@@ -49,12 +49,14 @@ export const videoRefSchema = z.object({
   hasAudio: z.boolean(),
   /** Equal for two picks of one file, whose `assetUri` and `fileName` can differ. */
   fingerprint: z.string(),
-  /** Source of `createdAt`. Null when `createdAt` is null or the user chose it. */
+  /** Source of `createdAt`. Null when `createdAt` is null or was set by `arrangeVideos`. */
   startTimeSource: startTimeSourceSchema.nullable(),
   /** Every reading of the file's times, best evidence first. */
   startTimeCandidates: z.array(startTimeCandidateSchema),
   /** `automatic` needs no check. `unconfirmed` becomes `confirmed` when the user checks or aligns it. */
   alignmentState: z.enum(['automatic', 'unconfirmed', 'confirmed']),
+  /** True when the video was confirmed without a check, which holds only for marks made while watching it. */
+  isAlignmentAssumed: z.boolean().default(false),
   /** True when the container shows trimming, pausing, slow motion or time-lapse. */
   isEdited: z.boolean(),
   /** Equal for videos that one clock stamped. Null when a correction applies to this video alone. */
