@@ -23,8 +23,8 @@ import type { Transaction } from '../storage/Transaction';
 import { listTags, readTagIdResolver } from '../tags/store';
 import type { Clock } from '../utils/Clock';
 import { formatTimestamp } from '../utils/formatTimestamp';
-import { admitMessages, isBeforeDeletion } from '../watch/admitMessages';
-import { updateClockLag } from '../watch/clockLag';
+import { admitMessages } from '../watch/admitMessages';
+import { isBeforeDeletion } from '../watch/clockLag';
 import type { WatchMessage } from '../watch/protocol';
 import { hasReceipt } from '../watch/receiptStore';
 import { revokeAssumedAlignments } from './revokeAssumedAlignments';
@@ -48,11 +48,9 @@ export class WatchIngestion {
   async applyMessages(messages: WatchMessage[]): Promise<void> {
     const nowMs = this.clock.getTimeMs();
     const newMessages = await admitMessages(this.transaction, messages, nowMs);
-    const latestMessage = newMessages.at(-1);
-    if (latestMessage === undefined) {
+    if (newMessages.length === 0) {
       return;
     }
-    await updateClockLag(this.transaction, latestMessage, nowMs);
     const starts = newMessages.filter(
       message => message.type === 'sessionStart',
     );
@@ -170,14 +168,17 @@ export class WatchIngestion {
     if (mergedInto !== null) {
       return this.findMarkTarget(message, mergedInto);
     }
-    if (
+    const isDeleted =
       deletedAt !== null &&
-      isBeforeDeletion(message, deletedAt, this.clock.getTimeMs())
-    ) {
-      // A session that can be restored keeps the mark, so that Undo loses nothing.
-      if (record === null || this.hasCapacity(record)) {
-        return record;
-      }
+      (await isBeforeDeletion(
+        this.transaction,
+        message,
+        deletedAt,
+        this.clock.getTimeMs(),
+      ));
+    // A session that can be restored keeps the mark, so that Undo loses nothing.
+    if (isDeleted && (record === null || this.hasCapacity(record))) {
+      return record;
     }
     const continuationId = getContinuationId(sessionId);
     if (!isLiveRecord(record)) {

@@ -7,8 +7,13 @@ import { seedStarterTags } from '../tags/store';
 import type { VideoLibrary } from '../videos/VideoLibrary';
 import { estimateWatchTime } from '../watch/clockLag';
 
-/** Receipts hold only ids, and keep a resent watch message from bringing data back. */
-const RETAINED_KEY_KINDS: KeyKind[] = ['formatVersion', 'watchReceipts'];
+const RETAINED_KEY_KINDS: KeyKind[] = [
+  'formatVersion',
+  // Receipts hold only ids, and keep a resent watch message from restoring data.
+  'watchReceipts',
+  // The next deletion needs the lag to tell which marks precede it.
+  'watchClockLag',
+];
 
 export async function releaseAllVideos(
   videoLibrary: VideoLibrary,

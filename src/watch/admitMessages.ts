@@ -1,36 +1,42 @@
 import { allDataTombstoneKey } from '../sessions/tombstones';
 import type { Transaction } from '../storage/Transaction';
+import { isBeforeDeletion, updateClockLag } from './clockLag';
 import type { WatchMessage } from './protocol';
 import { addReceipt } from './receiptStore';
 
-/** A `deletedAt` after `nowMs` was stamped by a wrong clock, and would discard every new mark. */
-export function isBeforeDeletion(
-  { ts }: WatchMessage,
-  deletedAt: string,
-  nowMs: number,
-): boolean {
-  const deletedAtMs = Date.parse(deletedAt);
-  return Date.parse(ts) < deletedAtMs && deletedAtMs <= nowMs;
-}
-
-/** Adds receipts. Returns, in time order, the messages that are neither resent nor older than a deletion of all data. */
+/**
+ * Adds receipts and measures the watch's clock. Returns, in time order, the messages
+ * that are neither resent nor older than a deletion of all data.
+ */
 export async function admitMessages(
   transaction: Transaction,
   messages: WatchMessage[],
   nowMs: number,
 ): Promise<WatchMessage[]> {
-  const tombstone = await transaction.getValue(allDataTombstoneKey);
   const newMessages: WatchMessage[] = [];
   for (const message of messages) {
-    const isNew = await addReceipt(transaction, message);
-    const isDeleted =
-      tombstone !== null &&
-      isBeforeDeletion(message, tombstone.deletedAt, nowMs);
-    if (isNew && !isDeleted) {
+    if (await addReceipt(transaction, message)) {
       newMessages.push(message);
     }
   }
-  return newMessages.sort(
+  newMessages.sort(
     (first, second) => Date.parse(first.ts) - Date.parse(second.ts),
   );
+  const latestMessage = newMessages.at(-1);
+  if (latestMessage !== undefined) {
+    await updateClockLag(transaction, latestMessage, nowMs);
+  }
+
+  const tombstone = await transaction.getValue(allDataTombstoneKey);
+  if (tombstone === null) {
+    return newMessages;
+  }
+  const { deletedAt } = tombstone;
+  const admittedMessages: WatchMessage[] = [];
+  for (const message of newMessages) {
+    if (!(await isBeforeDeletion(transaction, message, deletedAt, nowMs))) {
+      admittedMessages.push(message);
+    }
+  }
+  return admittedMessages;
 }
