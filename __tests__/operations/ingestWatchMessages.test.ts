@@ -193,6 +193,7 @@ describe('unreadable messages', () => {
   it('reports a newer version and leaves it unacknowledged', async () => {
     expect(await ingestWatchMessages(services, [newerMessage])).toEqual({
       hasNewerVersion: true,
+      newerMessageIds: ['watch-mark-700'],
     });
     expect(services.watchLink.acknowledgedIds).toEqual([]);
   });

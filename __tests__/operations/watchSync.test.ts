@@ -1,3 +1,4 @@
+import { deleteAllData } from '../../src/operations/deleteAllData';
 import { runStartup } from '../../src/operations/runStartup';
 import { updateTag } from '../../src/operations/tagOperations';
 import { startWatchSync } from '../../src/operations/watchSync';
@@ -70,6 +71,18 @@ describe('messages from the watch', () => {
   it('reports a newer version', async () => {
     await deliverMessages({ version: 2, messageId: 'newer' });
     expect(onNewerVersion).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves a newer version with the link when other data changes', async () => {
+    await deliverMessages({ version: 2, messageId: 'newer' });
+    await deliverMessages(createMarkMessage(1000));
+    expect(services.watchLink.storedMessages).toHaveLength(1);
+  });
+
+  it('removes a newer version from the link when all data is deleted', async () => {
+    await deliverMessages({ version: 2, messageId: 'newer' });
+    await deleteAllData(services);
+    expect(services.watchLink.storedMessages).toEqual([]);
   });
 });
 

@@ -1,7 +1,9 @@
 import type { Services } from '../services/Services';
-import { splitIntoChunks } from '../utils/splitIntoChunks';
-import { classifyMessages } from '../watch/classifyMessages';
-import { MAX_MESSAGES_PER_TRANSFER, PROTOCOL_VERSION } from '../watch/protocol';
+import { acknowledgeMessages } from '../watch/acknowledgeMessages';
+import {
+  classifyMessages,
+  type ClassifiedMessages,
+} from '../watch/classifyMessages';
 import { WatchIngestion } from './WatchIngestion';
 
 /**
@@ -15,8 +17,8 @@ export async function ingestWatchMessages(
     clock,
   }: Pick<Services, 'database' | 'watchLink' | 'clock'>,
   rawMessages: readonly unknown[],
-): Promise<{ hasNewerVersion: boolean }> {
-  const { validMessages, malformedMessages, hasNewerVersion } =
+): Promise<Pick<ClassifiedMessages, 'hasNewerVersion' | 'newerMessageIds'>> {
+  const { validMessages, malformedMessages, hasNewerVersion, newerMessageIds } =
     classifyMessages(rawMessages);
 
   await database.write(transaction => {
@@ -24,18 +26,9 @@ export async function ingestWatchMessages(
     return new WatchIngestion(transaction, clock).applyMessages(validMessages);
   });
 
-  const storedIds = new Set(
+  await acknowledgeMessages(
+    watchLink,
     [...validMessages, ...malformedMessages].map(({ messageId }) => messageId),
   );
-  for (const messageIds of splitIntoChunks(
-    [...storedIds],
-    MAX_MESSAGES_PER_TRANSFER,
-  )) {
-    await watchLink.sendMessage({
-      version: PROTOCOL_VERSION,
-      type: 'ack',
-      messageIds,
-    });
-  }
-  return { hasNewerVersion };
+  return { hasNewerVersion, newerMessageIds };
 }

@@ -5,6 +5,7 @@ import { StorageError } from '../storage/StorageError';
 import { listTags } from '../tags/store';
 import { formatTimestamp } from '../utils/formatTimestamp';
 import type { Unsubscribe } from '../utils/Unsubscribe';
+import { acknowledgeMessages } from '../watch/acknowledgeMessages';
 import { PROTOCOL_VERSION } from '../watch/protocol';
 import { ingestWatchMessages } from './ingestWatchMessages';
 
@@ -19,7 +20,7 @@ type WatchSyncServices = Pick<Services, 'database' | 'watchLink' | 'clock'>;
  */
 function startIngestion(
   services: WatchSyncServices,
-  onNewerVersion: () => void,
+  onNewerMessages: (messageIds: string[]) => void,
 ): Unsubscribe {
   let failedMessages: unknown[] = [];
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -31,10 +32,13 @@ function startIngestion(
     failedMessages = [];
     clearTimeout(retryTimeout);
     try {
-      const { hasNewerVersion } = await ingestWatchMessages(services, messages);
+      const { hasNewerVersion, newerMessageIds } = await ingestWatchMessages(
+        services,
+        messages,
+      );
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
       if (hasNewerVersion) {
-        onNewerVersion();
+        onNewerMessages(newerMessageIds);
       }
     } catch (error) {
       // In both cases the link keeps its copies for the next subscription.
@@ -116,10 +120,24 @@ export function startWatchSync(
   services: WatchSyncServices,
   onNewerVersion: () => void,
 ): Unsubscribe {
-  const stopIngestion = startIngestion(services, onNewerVersion);
+  const newerMessageIds = new Set<string>();
+  const stopIngestion = startIngestion(services, messageIds => {
+    messageIds.forEach(messageId => newerMessageIds.add(messageId));
+    onNewerVersion();
+  });
+  // The link holds messages of a newer version until an update, or a deletion of all data.
+  const unsubscribeFromChanges = services.database.onChange(changedKeyNames => {
+    if (changedKeyNames.includes(keyNames.allDataTombstone)) {
+      // The next deletion repeats an acknowledgement that fails.
+      acknowledgeMessages(services.watchLink, newerMessageIds).catch(
+        () => undefined,
+      );
+    }
+  });
   const stopTagPush = startTagPush(services);
   return () => {
     stopIngestion();
+    unsubscribeFromChanges();
     stopTagPush();
   };
 }

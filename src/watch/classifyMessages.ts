@@ -15,6 +15,8 @@ export interface ClassifiedMessages {
   /** Malformed messages that an `ack` can name. */
   malformedMessages: { messageId: string; text: string }[];
   hasNewerVersion: boolean;
+  /** The ids of those messages of a newer version that have one. */
+  newerMessageIds: string[];
 }
 
 export function classifyMessages(
@@ -24,22 +26,26 @@ export function classifyMessages(
     validMessages: [],
     malformedMessages: [],
     hasNewerVersion: false,
+    newerMessageIds: [],
   };
   for (const rawMessage of rawMessages) {
     const message = watchMessageSchema.safeParse(rawMessage).data;
     if (message !== undefined) {
       result.validMessages.push(message);
-    } else if (newerMessageSchema.safeParse(rawMessage).success) {
-      result.hasNewerVersion = true;
+      continue;
+    }
+    const isNewer = newerMessageSchema.safeParse(rawMessage).success;
+    result.hasNewerVersion ||= isNewer;
+    const messageId =
+      identifiedMessageSchema.safeParse(rawMessage).data?.messageId;
+    if (messageId === undefined) {
+      continue;
+    }
+    if (isNewer) {
+      result.newerMessageIds.push(messageId);
     } else {
-      const messageId =
-        identifiedMessageSchema.safeParse(rawMessage).data?.messageId;
-      if (messageId !== undefined) {
-        result.malformedMessages.push({
-          messageId,
-          text: JSON.stringify(rawMessage),
-        });
-      }
+      const text = JSON.stringify(rawMessage);
+      result.malformedMessages.push({ messageId, text });
     }
   }
   return result;
