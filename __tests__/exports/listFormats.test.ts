@@ -142,6 +142,14 @@ describe('formatJson', () => {
     });
   });
 
+  it('writes each mark on its own line', () => {
+    const source = createSource(
+      createGoalMark(0, SPECIAL_NOTE),
+      createGoalMark(1000),
+    );
+    expect(formatJson(source).match(/^\{"id":.*\},?$/gm)).toHaveLength(2);
+  });
+
   it('writes an empty array for a session without marks', () => {
     expect(JSON.parse(formatJson(createSource()))).toMatchObject({ marks: [] });
   });

@@ -45,16 +45,15 @@ export function formatCsv(source: ExportSource): string {
 
 /** One mark per line: smaller than indented JSON, and still readable. */
 export function formatJson(source: ExportSource): string {
-  let marksText = '';
-  for (const { mark, tag } of joinMarksWithTags(source)) {
-    const separator = marksText === '' ? '' : ',\n';
-    marksText +=
-      separator +
-      JSON.stringify({
-        ...mark,
-        tagName: tag?.name ?? null,
-        tagColorHex: tag?.colorHex ?? null,
-      });
-  }
-  return `{"session":${JSON.stringify(source.session)},\n"marks":[\n${marksText}\n]}\n`;
+  const markTexts = joinMarksWithTags(source).map(({ mark, tag }, index) => {
+    const json = JSON.stringify({
+      ...mark,
+      tagName: tag?.name ?? null,
+      tagColorHex: tag?.colorHex ?? null,
+    });
+    return index === 0 ? json : `,\n${json}`;
+  });
+  const header = `{"session":${JSON.stringify(source.session)},\n"marks":[\n`;
+  // One join copies the text once. A template around a join would copy it twice.
+  return [header, ...markTexts, '\n]}\n'].join('');
 }
