@@ -132,7 +132,7 @@ describe('purgeDeletedSessions', () => {
     jest
       .spyOn(services.videoLibrary, 'releaseVideo')
       .mockRejectedValue(new Error('Release failed'));
-    await purgeDeletedSessions(services).catch(() => undefined);
+    await purgeDeletedSessions(services);
     expect(services.keyValueStore.textByKey.has('session/session-1')).toBe(
       false,
     );

@@ -112,6 +112,15 @@ describe('importVideos', () => {
     expect(releasedAssetUris).toEqual([FIRST_ASSET_URI]);
   });
 
+  it('succeeds when a rejected pick cannot be released', async () => {
+    const { services, pickVideos } = await createDraft();
+    jest
+      .spyOn(services.videoLibrary, 'releaseVideo')
+      .mockRejectedValue(new Error('Release failed'));
+    const { reel } = await pickVideos({}, { isDecodable: false });
+    expect(reel?.videoRefIds).toHaveLength(1);
+  });
+
   it("gives a later chapter its offset and the camera's correction", async () => {
     const { pickVideos, readVideos, setOffset } = await createDraft();
     await pickVideos(createChapter(1, 60_000));

@@ -20,9 +20,7 @@ export async function discardReelAndVideos(
   services: CleanupServices,
   reelId: string,
 ): Promise<void> {
-  const assetUris = await discardReel(services, reelId);
-  // The reel is gone either way, and the next cleanup repeats a release that fails.
-  await releaseUnusedAssets(services, assetUris).catch(() => undefined);
+  await releaseUnusedAssets(services, await discardReel(services, reelId));
 }
 
 /** Purges deleted sessions, and releases the videos that process termination or a failure left without a record. */
@@ -31,9 +29,7 @@ async function runCleanup(services: CleanupServices): Promise<void> {
   const assetUris = await services.videoLibrary.listRetainedVideos();
   // This rejects for data of a newer format, whose video records may be unreadable.
   await purgeDeletedSessions(services);
-  if (assetUris.length > 0) {
-    await releaseUnusedAssets(services, assetUris);
-  }
+  await releaseUnusedAssets(services, assetUris);
 }
 
 /**

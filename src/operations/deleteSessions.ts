@@ -108,7 +108,5 @@ export async function purgeDeletedSessions(
     }
     transaction.removeKey(deletedSessionIdsKey.name);
   });
-  if (assetUris.length > 0) {
-    await releaseUnusedAssets(services, assetUris);
-  }
+  await releaseUnusedAssets(services, assetUris);
 }

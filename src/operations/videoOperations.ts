@@ -26,16 +26,26 @@ export async function requireReelSource(
   return source;
 }
 
-/** Releases those of `assetUris` that no stored video references. */
+/**
+ * Releases those of `assetUris` that no stored video references. It never rejects, because the
+ * caller's change is already stored, and the next cleanup repeats a release that fails.
+ */
 export async function releaseUnusedAssets(
   { database, videoLibrary }: VideoServices,
   assetUris: string[],
 ): Promise<void> {
-  const videos = await database.read(listAllVideos);
-  for (const assetUri of assetUris) {
-    if (!videos.some(video => video.assetUri === assetUri)) {
-      await videoLibrary.releaseVideo(assetUri);
+  if (assetUris.length === 0) {
+    return;
+  }
+  try {
+    const videos = await database.read(listAllVideos);
+    for (const assetUri of assetUris) {
+      if (!videos.some(video => video.assetUri === assetUri)) {
+        await videoLibrary.releaseVideo(assetUri);
+      }
     }
+  } catch {
+    // The remaining videos stay retained.
   }
 }
 
