@@ -75,7 +75,7 @@ describe('recordTap', () => {
 });
 
 describe('endSession', () => {
-  it('keeps the session recording when a tap that was still being written fails', async () => {
+  it('rejects when a tap that was still being written fails', async () => {
     services.keyValueStore.failNextCall('setMany');
     void recorder.recordTap(sessionId, null);
     await expect(recorder.endSession(sessionId)).rejects.toThrow(

@@ -2,11 +2,11 @@ import { createSessionFromVideos } from '../../src/operations/createSessionFromV
 import { importVideos } from '../../src/operations/importVideos';
 import {
   openReelDraft,
+  requireReelSource,
   updateReelFields,
 } from '../../src/operations/reelDrafts';
 import {
   removeVideo,
-  requireReelSource,
   updateReelVideos,
 } from '../../src/operations/videoOperations';
 import { computeVideoOffsetMs } from '../../src/videos/coverage';

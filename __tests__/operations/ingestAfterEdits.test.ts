@@ -1,7 +1,5 @@
-import { deleteAllData } from '../../src/operations/deleteAllData';
 import {
   deleteSessions,
-  purgeDeletedSessions,
   restoreSessions,
 } from '../../src/operations/deleteSessions';
 import { ingestWatchMessages } from '../../src/operations/ingestWatchMessages';
@@ -14,6 +12,7 @@ import {
   createTestServices,
   type TestServices,
 } from '../../test/createTestServices';
+import { DELETIONS } from '../../test/fixtures/deletions';
 import {
   createEndMessage,
   createMarkMessage,
@@ -107,19 +106,9 @@ describe('a late mark', () => {
   });
 });
 
-describe.each<[string, () => Promise<void>]>([
-  ['its session was deleted', () => deleteSessions(services, ['session-1'])],
-  [
-    'its session was purged',
-    async () => {
-      await deleteSessions(services, ['session-1']);
-      await purgeDeletedSessions(services);
-    },
-  ],
-  ['all data was deleted', () => deleteAllData(services)],
-])('after %s', (_description, runDeletion) => {
+describe.each(DELETIONS)('after %s', (_description, runDeletion) => {
   it('discards a mark tapped before the deletion', async () => {
-    await runDeletion();
+    await runDeletion(services);
     await ingestWatchMessages(services, [
       ...storedMessages,
       createMarkMessage(2000),
@@ -128,13 +117,13 @@ describe.each<[string, () => Promise<void>]>([
   });
 
   it('acknowledges a discarded mark', async () => {
-    await runDeletion();
+    await runDeletion(services);
     await ingestWatchMessages(services, [createMarkMessage(2000)]);
     expect(services.watchLink.acknowledgedIds).toContain('watch-mark-2000');
   });
 
   it('puts the marks tapped afterwards in one continuation session', async () => {
-    await runDeletion();
+    await runDeletion(services);
     await ingestWatchMessages(services, [
       createMarkMessage(NOW_OFFSET_MS + 1000),
     ]);
@@ -148,7 +137,7 @@ describe.each<[string, () => Promise<void>]>([
   });
 
   it('creates no session for the end alone', async () => {
-    await runDeletion();
+    await runDeletion(services);
     await ingestWatchMessages(services, [
       createEndMessage(NOW_OFFSET_MS + 5000),
     ]);
@@ -156,7 +145,7 @@ describe.each<[string, () => Promise<void>]>([
   });
 
   it('creates the continuation as ended when the end arrived first', async () => {
-    await runDeletion();
+    await runDeletion(services);
     await ingestWatchMessages(services, [
       createEndMessage(NOW_OFFSET_MS + 5000),
     ]);
@@ -169,7 +158,7 @@ describe.each<[string, () => Promise<void>]>([
   it('does not bring back a stored mark from a watch whose clock is ahead', async () => {
     const message = createMarkMessage(NOW_OFFSET_MS + 60_000);
     await ingestWatchMessages(services, [message]);
-    await runDeletion();
+    await runDeletion(services);
     await ingestWatchMessages(services, [message]);
     expect(await readAllSessions(services)).toEqual([]);
   });

@@ -2,10 +2,12 @@ import { ingestWatchMessages } from '../../src/operations/ingestWatchMessages';
 import { addMark } from '../../src/operations/markOperations';
 import { MarkRecorder } from '../../src/operations/MarkRecorder';
 import { mergeSessions } from '../../src/operations/mergeSessions';
-import { updateReelFields } from '../../src/operations/reelDrafts';
+import {
+  requireReelSource,
+  updateReelFields,
+} from '../../src/operations/reelDrafts';
 import {
   prepareVideoMarking,
-  requireReelSource,
   updateReelVideos,
 } from '../../src/operations/videoOperations';
 import { listUncheckedVideos } from '../../src/videos/coverage';

@@ -13,7 +13,7 @@ const context: StartTimeContext = {
   utcOffsetMinutes: 120,
 };
 
-function resolve(evidence: Partial<Evidence>, overrides = {}) {
+function resolveEvidence(evidence: Partial<Evidence>, overrides = {}) {
   return resolveStartTime(createEvidenceFixture(evidence), {
     ...context,
     ...overrides,
@@ -42,7 +42,7 @@ const android = {
   tags: { 'com.android.version': '14' },
   headerTimeMs: getTimeMs('09:11'),
 };
-const withAndroidTags = (tags: Evidence['tags']) => ({
+const createAndroidEvidence = (tags: Evidence['tags']) => ({
   ...android,
   tags: { ...android.tags, ...tags },
 });
@@ -60,9 +60,9 @@ const trustedVideos: Record<string, Partial<Evidence>> = {
   'a Pixel with the start in mvhd': { fileName: PIXEL_NAME, ...utcHeader },
   'an Android file that the picker renamed': android,
   'a Samsung with smta only': { ...android, tags: { smta: '' } },
-  'a Samsung with utc_offset': withAndroidTags({ 'com.samsung.android.utc_offset': '+0200' }),
-  'an Android creationdate that holds the end': withAndroidTags({ 'com.apple.quicktime.creationdate': '2027-01-10T11:11:00+0200' }),
-  'an Android 120 fps recording in real time': { ...withAndroidTags({ 'com.android.capture.fps': '120' }), frameRate: 120 },
+  'a Samsung with utc_offset': createAndroidEvidence({ 'com.samsung.android.utc_offset': '+0200' }),
+  'an Android creationdate that holds the end': createAndroidEvidence({ 'com.apple.quicktime.creationdate': '2027-01-10T11:11:00+0200' }),
+  'an Android 120 fps recording in real time': { ...createAndroidEvidence({ 'com.android.capture.fps': '120' }), frameRate: 120 },
   'a local name that matches mvhd': { fileName: LOCAL_NAME, headerTimeMs: getTimeMs('09:11:02') },
   'a GoPro whose first GPS payload is early': { ...goPro, gpsReadings: createGpsReadings(['09:09:58.6', '09:10:01', '09:10:02']) },
   'a GPS time without a fix inside the session': { ...goPro, gpsReadings: createGpsReadings(['09:10'], false) },
@@ -73,10 +73,10 @@ const untrustedVideos: Record<string, Partial<Evidence>> = {
   'an iPhone time-lapse': { ...iphone, handlerNames: ['Core Media Video'] },
   'an edit that Photos rendered': { ...iphone, tags: { 'com.apple.quicktime.creationdate': LOCAL_DATE } },
   'an Apple file with a picker timestamp only': { ...iphone, brands: [], tags: {}, pickerTimestamp: LOCAL_DATE },
-  'an Android slow motion': withAndroidTags({ 'com.android.capture.fps': '240' }),
-  'an Android time-lapse': withAndroidTags({ 'com.android.capture.fps': '2' }),
+  'an Android slow motion': createAndroidEvidence({ 'com.android.capture.fps': '240' }),
+  'an Android time-lapse': createAndroidEvidence({ 'com.android.capture.fps': '2' }),
   'an Android file with a later tkhd': { ...android, trackTimeMs: getTimeMs('12:00') },
-  'an Android file with a rewritten mvhd': withAndroidTags({ 'com.apple.quicktime.creationdate': '2027-01-10T11:05:00+0200' }),
+  'an Android file with a rewritten mvhd': createAndroidEvidence({ 'com.apple.quicktime.creationdate': '2027-01-10T11:05:00+0200' }),
   'a paused Android recording': { ...android, fileName: LOCAL_NAME, headerTimeMs: getTimeMs('09:14') },
   'a local name that equals mvhd': { ...android, fileName: LOCAL_NAME, ...utcHeader },
   'a VideoHandle handler alone': { ...android, tags: {}, handlerNames: ['VideoHandle'] },
@@ -91,11 +91,11 @@ const untrustedVideos: Record<string, Partial<Evidence>> = {
   'a Fujifilm whose EXIF offset was never set': { tags: { MVTG: '' }, exifDate: '2027-01-10T11:10:00+00:00' },
   'a Fujifilm without EXIF': { tags: { '©inf': 'FUJIFILM X-T4' }, headerTimeMs: getTimeMs('11:11:24.5') },
   'an unknown camera with a local mvhd': { headerTimeMs: getTimeMs('11:10') },
-  'an ffmpeg copy with a Pixel name': { ...withAndroidTags({ '©too': 'Lavf60' }), fileName: PIXEL_NAME },
+  'an ffmpeg copy with a Pixel name': { ...createAndroidEvidence({ '©too': 'Lavf60' }), fileName: PIXEL_NAME },
 };
 
 it.each(Object.entries(trustedVideos))('accepts %s', (_, evidence) => {
-  expect(resolve(evidence)).toMatchObject({
+  expect(resolveEvidence(evidence)).toMatchObject({
     proposal: { startTime: START },
     needsConfirmation: false,
   });
@@ -104,7 +104,7 @@ it.each(Object.entries(trustedVideos))('accepts %s', (_, evidence) => {
 it.each(Object.entries(untrustedVideos))(
   'requires confirmation for %s',
   (_, evidence) => {
-    expect(resolve(evidence)).toMatchObject({
+    expect(resolveEvidence(evidence)).toMatchObject({
       proposal: { startTime: START },
       needsConfirmation: true,
     });
@@ -117,7 +117,7 @@ it.each<[string, Partial<Evidence>]>([
   ['an encode time', { tags: { '©too': 'HandBrake 1.7' }, ...utcHeader }],
   ['an invalid date in the name', { fileName: '20271345_256100.mp4' }],
 ])('proposes nothing from %s', (_, evidence) => {
-  expect(resolve(evidence)).toMatchObject({
+  expect(resolveEvidence(evidence)).toMatchObject({
     proposal: null,
     needsConfirmation: true,
   });
@@ -128,14 +128,14 @@ it('keeps a trusted time outside the session, and requires confirmation', () => 
     startMs: getTimeMs('09:20'),
     endMs: getTimeMs('09:30'),
   };
-  expect(resolve(iphone, { sessionRange })).toMatchObject({
+  expect(resolveEvidence(iphone, { sessionRange })).toMatchObject({
     proposal: { startTime: START, source: 'captureDate' },
     needsConfirmation: true,
   });
 });
 
 it('prefers a camera clock that is minutes off to a reading as the end', () => {
-  const { proposal } = resolve({
+  const { proposal } = resolveEvidence({
     ...goPro,
     headerTimeMs: getTimeMs('11:33'),
     durationMs: 600_000,
@@ -144,7 +144,9 @@ it('prefers a camera clock that is minutes off to a reading as the end', () => {
 });
 
 it("lists the family's candidate before the other readings", () => {
-  expect(resolve(android).candidates.map(({ source }) => source)).toEqual([
+  expect(
+    resolveEvidence(android).candidates.map(({ source }) => source),
+  ).toEqual([
     'headerEndUtc',
     'headerStartUtc',
     'headerStartLocal',
@@ -153,7 +155,7 @@ it("lists the family's candidate before the other readings", () => {
 });
 
 it('infers the UTC offset of a local name when there is no session', () => {
-  const { proposal } = resolve(
+  const { proposal } = resolveEvidence(
     { ...android, fileName: LOCAL_NAME },
     { sessionRange: null, utcOffsetMinutes: -300 },
   );
@@ -162,12 +164,13 @@ it('infers the UTC offset of a local name when there is no session', () => {
 
 it('gives two GoPros different camera ids', () => {
   const [first, second] = ['a', 'b'].map(
-    CAME => resolve({ ...goPro, tags: { ...goPro.tags, CAME } }).cameraId,
+    CAME =>
+      resolveEvidence({ ...goPro, tags: { ...goPro.tags, CAME } }).cameraId,
   );
   expect(first).not.toBe(second);
 });
 
 it('gives an edited video no camera id', () => {
   const trimmedVideo = { ...android, trackTimeMs: getTimeMs('12:00') };
-  expect(resolve(trimmedVideo).cameraId).toBeNull();
+  expect(resolveEvidence(trimmedVideo).cameraId).toBeNull();
 });

@@ -18,3 +18,11 @@ export interface ExportSource {
 
 export type UnavailableReason =
   'noAlignedVideo' | 'noCoveredMarks' | 'tooFewChapters' | 'chaptersTooLong';
+
+export function joinMarksWithTags({
+  marks,
+  tags,
+}: ExportSource): { mark: Mark; tag: Tag | undefined }[] {
+  const tagsById = new Map<string | null, Tag>(tags.map(tag => [tag.id, tag]));
+  return marks.map(mark => ({ mark, tag: tagsById.get(mark.tagId) }));
+}

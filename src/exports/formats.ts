@@ -82,7 +82,7 @@ export const EXPORT_FORMATS: Record<ExportFormatId, ExportFormat> = {
   },
 };
 
-export interface FormatStatus {
+interface FormatStatus {
   unavailableReason: UnavailableReason | null;
   /** Marks that the file leaves out, because they fall outside its videos. */
   omittedMarkCount: number;

@@ -1,22 +1,12 @@
 import Papa from 'papaparse';
-import type { Mark } from '../sessions/model';
-import type { Tag } from '../tags/model';
 import { formatOffset } from '../utils/formatOffset';
-import type { ExportSource } from './ExportSource';
+import { joinMarksWithTags, type ExportSource } from './ExportSource';
 import { convertToSingleLine } from './text';
 
 const CSV_HEADER = ['session', 'timestamp', 'offset', 'tag', 'note'];
 
 // Papa Parse's own pattern, `escapeFormulae: true`, does not match text with a line break.
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
-
-export function joinMarksWithTags({
-  marks,
-  tags,
-}: ExportSource): { mark: Mark; tag: Tag | undefined }[] {
-  const tagsById = new Map<string | null, Tag>(tags.map(tag => [tag.id, tag]));
-  return marks.map(mark => ({ mark, tag: tagsById.get(mark.tagId) }));
-}
 
 export function formatTxt(source: ExportSource): string {
   return joinMarksWithTags(source)

@@ -21,15 +21,15 @@ function createCues(marks: TimelineMark[]): Cue[] {
     const line = replaceAngleBrackets(formatMarkLabel(mark));
     const previous = cues[cues.length - 1];
     if (previous !== undefined) {
-      const handoverMs = Math.min(previous.endMs, positionMs);
+      const boundaryMs = Math.min(previous.endMs, positionMs);
       const isTooClose =
         positionMs - previous.firstPositionMs < MIN_CUE_INTERVAL_MS;
-      if (isTooClose || handoverMs === outMs) {
+      if (isTooClose || boundaryMs === outMs) {
         previous.lines.push(line);
         previous.endMs = Math.max(previous.endMs, outMs);
         continue;
       }
-      previous.endMs = handoverMs;
+      previous.endMs = boundaryMs;
     }
     cues.push({
       firstPositionMs: positionMs,

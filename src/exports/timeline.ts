@@ -5,8 +5,7 @@ import type { Tag } from '../tags/model';
 import { sortVideosByStart } from '../videos/arrangeVideos';
 import type { VideoRef } from '../videos/model';
 import { computeExportWindows, resolveOriginVideo } from './clipSource';
-import type { ExportSource } from './ExportSource';
-import { joinMarksWithTags } from './listFormats';
+import { joinMarksWithTags, type ExportSource } from './ExportSource';
 import { convertToSingleLine } from './text';
 
 /** A mark with its clip window. `note` is one line that is valid in XML. */

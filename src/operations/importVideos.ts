@@ -12,11 +12,8 @@ import {
   type ImportResult,
   type ImportServices,
 } from './importPickedVideos';
-import {
-  isAssetMissing,
-  releaseUnusedAssets,
-  requireReelSource,
-} from './videoOperations';
+import { requireReelSource } from './reelDrafts';
+import { isAssetMissing, releaseUnusedAssets } from './videoOperations';
 
 async function addVideosToReel(
   services: ImportServices,

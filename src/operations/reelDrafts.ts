@@ -130,3 +130,14 @@ export async function readReelSource(
     videos: selectReelVideos(reel.videoRefIds, sessionVideos),
   };
 }
+
+export async function requireReelSource(
+  reader: Reader,
+  reelId: string,
+): Promise<ReelSource> {
+  const source = await readReelSource(reader, reelId);
+  if (source === null) {
+    throw new Error(`No reel has reelId ${reelId}`);
+  }
+  return source;
+}

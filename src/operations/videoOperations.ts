@@ -2,7 +2,6 @@ import type { ReelSource } from '../reels/clipWindows';
 import { setReelStep } from '../reels/edits';
 import { listReels, readReel, updateReel } from '../reels/store';
 import type { Services } from '../services/Services';
-import type { Reader } from '../storage/Transaction';
 import { arrangeVideos } from '../videos/arrangeVideos';
 import type { VideoRef } from '../videos/model';
 import {
@@ -11,20 +10,9 @@ import {
   readVideo,
   writeVideo,
 } from '../videos/store';
-import { discardReel, readReelSource } from './reelDrafts';
+import { discardReel, requireReelSource } from './reelDrafts';
 
 type VideoServices = Pick<Services, 'database' | 'videoLibrary'>;
-
-export async function requireReelSource(
-  reader: Reader,
-  reelId: string,
-): Promise<ReelSource> {
-  const source = await readReelSource(reader, reelId);
-  if (source === null) {
-    throw new Error(`No reel has reelId ${reelId}`);
-  }
-  return source;
-}
 
 /**
  * Releases those of `assetUris` that no stored video references. It never rejects, because the

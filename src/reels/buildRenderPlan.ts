@@ -15,7 +15,7 @@ import {
   type TransitionTable,
 } from './transitions';
 
-export interface RenderPlanInput {
+interface RenderPlanInput {
   /** In playing order. At least one must be included, and the others are skipped. */
   clips: Clip[];
   videos: VideoRef[];

@@ -89,16 +89,16 @@ export function fitClips(
     };
   }
 
-  // Each clip gets a share of the spare time in proportion to what it would otherwise lose.
+  // Each clip gets a share of surplusMs in proportion to its removable duration.
   // Rounding the running total, not each share, keeps the sum exact.
-  const spareMs = targetMs - shortestMs;
+  const surplusMs = targetMs - shortestMs;
   let removableMs = 0;
   let sharedMs = 0;
   const fittedClips = clips.map(clip => {
     const minDurationMs = computeMinDurationMs(clip, reel);
     removableMs += getClipDurationMs(clip) - minDurationMs;
     const shareMs =
-      roundDownToStep((spareMs * removableMs) / (fullMs - shortestMs)) -
+      roundDownToStep((surplusMs * removableMs) / (fullMs - shortestMs)) -
       sharedMs;
     sharedMs += shareMs;
     return shortenClip(clip, minDurationMs + shareMs);

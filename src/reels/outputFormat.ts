@@ -2,7 +2,7 @@ import type { VideoRef } from '../videos/model';
 import type { CropPosition, OutputShape, ScaleMode } from './model';
 import type { PlanClip, Rect, RenderPlan } from './RenderPlan';
 
-export type OutputFormat = Pick<
+type OutputFormat = Pick<
   RenderPlan,
   'width' | 'height' | 'frameRate' | 'videoBitsPerSecond'
 >;

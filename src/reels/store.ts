@@ -12,7 +12,7 @@ const unfinishedReelSchema = z.object({
   state: z.enum(['draft', 'exporting', 'failed']),
   updatedAt: z.iso.datetime(),
 });
-export type UnfinishedReel = z.infer<typeof unfinishedReelSchema>;
+type UnfinishedReel = z.infer<typeof unfinishedReelSchema>;
 
 const unfinishedReelsKey = createListKey(
   keyNames.unfinishedReels,

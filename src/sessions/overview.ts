@@ -27,7 +27,7 @@ const EMPTY_OVERVIEW: Overview = {
 };
 
 /** A session before and after a write. Null stands for absent or deleted. */
-export interface SessionChange {
+interface SessionChange {
   previous: Session | null;
   next: Session | null;
 }

@@ -3,7 +3,7 @@ import { getSessionKey, type SessionRecord } from './SessionRecord';
 import { getSessionTombstoneKey } from './tombstones';
 
 /** The storage status of a session id. */
-export interface SessionStatus {
+interface SessionStatus {
   /** Also set for a deleted session that can still be restored. */
   record: SessionRecord | null;
   deletedAt: string | null;

@@ -7,7 +7,7 @@ import {
 } from './RecordKey';
 import type { Reader, Transaction } from './Transaction';
 
-export interface SessionChildStore<Child> {
+interface SessionChildStore<Child> {
   readChild: (reader: Reader, id: string) => Promise<Child | null>;
   /** In the order in which they were added to the session. */
   listChildren: (reader: Reader, sessionId: string) => Promise<Child[]>;

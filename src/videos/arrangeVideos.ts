@@ -16,7 +16,7 @@ export function sortVideosByStart(
 }
 
 /**
- * Fixes the start of videos that the user is about to mark, which aligns them by definition.
+ * Sets the start of videos that the user is about to mark, which aligns them by definition.
  * Unless every start is trusted, overlapping videos are laid end to end, so that a mark
  * cannot be clipped from a video that shows something else.
  */

@@ -55,7 +55,7 @@ export function getAlignmentStatus(
     : video.alignmentState;
 }
 
-/** Returns the videos that would give clips from an alignment that nobody has checked. */
+/** Returns the videos that would give clips from an alignment that the user has not checked. */
 export function listUncheckedVideos(
   videos: VideoRef[],
   session: Session,

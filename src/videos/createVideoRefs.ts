@@ -34,7 +34,7 @@ function setChapterOffset(video: VideoRef, offsetMs: number): VideoRef {
   const createdAt =
     startTimeCandidates.find(({ source }) => source === video.startTimeSource)
       ?.startTime ?? video.createdAt;
-  // What the user has confirmed stays where it is.
+  // A confirmed video keeps its aligned start, so alignOffsetMs absorbs deltaMs.
   const isPinned =
     video.alignmentState === 'confirmed' && createdAt !== video.createdAt;
   return {

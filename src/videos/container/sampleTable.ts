@@ -11,7 +11,7 @@ import type { Track } from './readMovie';
 const MAX_SAMPLE_COUNT = 65_536;
 const MAX_TABLE_SIZE_BYTES = 1024 * 1024;
 
-export interface Sample extends ByteRange {
+interface Sample extends ByteRange {
   timeMs: number;
 }
 

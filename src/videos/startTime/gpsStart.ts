@@ -2,7 +2,7 @@ import type { GpsReading } from '../container/gpmf';
 
 const MAX_DEVIATION_MS = 2000;
 
-export interface GpsStart {
+interface GpsStart {
   startTimeMs: number;
   hasFix: boolean;
   /** False when GPS time and video time advance at different rates, as in a time-lapse. */

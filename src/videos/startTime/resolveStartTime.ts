@@ -16,7 +16,7 @@ export interface StartTimeContext {
   utcOffsetMinutes: number;
 }
 
-export interface StartTimeResolution {
+interface StartTimeResolution {
   /** Null when the file has no usable start time. */
   proposal: StartTimeCandidate | null;
   /** Every reading, the camera family's own first. */
