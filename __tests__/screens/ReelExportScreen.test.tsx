@@ -46,6 +46,28 @@ describe('options', () => {
   });
 });
 
+describe('the poster of a 9:16 reel', () => {
+  const verticalReel = { outputShape: '9:16', scaleMode: 'fill' } as const;
+
+  it('keeps its shape while exporting', async () => {
+    void services.reelRenderer.suspendNextRender(0);
+    await startExport(verticalReel);
+    await expectText('Exporting your reel');
+    expect(screen.getByTestId('framed-poster')).toHaveStyle({
+      aspectRatio: 9 / 16,
+    });
+  });
+
+  it('keeps its shape after a failure', async () => {
+    services.reelRenderer.failNextRender();
+    await startExport(verticalReel);
+    await expectText('The export did not finish');
+    expect(screen.getByTestId('framed-poster')).toHaveStyle({
+      aspectRatio: 9 / 16,
+    });
+  });
+});
+
 describe('while exporting', () => {
   beforeEach(async () => {
     void services.reelRenderer.suspendNextRender(1);

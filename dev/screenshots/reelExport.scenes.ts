@@ -64,8 +64,15 @@ test('export: a vertical reel', async ({ preview, capture }) => {
   await preview.pressButton('Continue');
   await capture('export-options-vertical');
 
-  await preview.setFault('Deny library access');
+  await preview.setFault('Fail the next export');
   await preview.pressButton('Export');
+  await waitForText(preview, 'The export did not finish');
+  await capture('export-failed-vertical');
+
+  await preview.setFault('Deny library access');
+  await preview.pressButton('Retry');
+  await waitForText(preview, 'Exporting your reel');
+  await capture('export-progress-vertical');
   await waitForText(preview, 'Ready, but not in your library');
   await capture('export-saving-denied');
 

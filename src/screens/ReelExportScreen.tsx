@@ -20,7 +20,7 @@ export default function ReelExportScreen({
       <ReelStepFallback
         step={5}
         result={result}
-        skeletonHeights={[200, 72, 72]}
+        skeletonHeights={[184, 72, 72]}
       />
     );
   }

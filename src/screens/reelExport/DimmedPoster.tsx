@@ -1,25 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import VideoThumbnail from '../../components/VideoThumbnail';
+import type { ReelSource } from '../../reels/clipWindows';
+import { listExportFiles } from '../../reels/exportFiles';
 import type { ReelOutput } from '../../reels/model';
 import { createStylesHook } from '../../theme';
+import FramedPoster from './FramedPoster';
 
 interface DimmedPosterProps {
+  source: ReelSource;
   output: ReelOutput | undefined;
   /** Centered over the frame. */
   children: ReactNode;
 }
 
 export default function DimmedPoster({
+  source,
   output,
   children,
 }: DimmedPosterProps): ReactElement {
   const styles = useStyles();
+  const file = listExportFiles(source, source.reel.exportMode).find(
+    ({ tagId }) => tagId === output?.tagId,
+  );
   return (
     <>
-      {output && (
-        <VideoThumbnail {...output.poster} style={StyleSheet.absoluteFill} />
-      )}
+      {file && <FramedPoster file={file} />}
       <View style={[StyleSheet.absoluteFill, styles.scrim]}>{children}</View>
     </>
   );

@@ -49,7 +49,10 @@ export default function ExportFailed({
     <ExportLayout
       source={source}
       video={
-        <DimmedPoster output={outputs.find(output => !output.isSaved)}>
+        <DimmedPoster
+          source={source}
+          output={outputs.find(output => !output.isSaved)}
+        >
           <Icon name="error" size={48} color="onVideo" />
         </DimmedPoster>
       }

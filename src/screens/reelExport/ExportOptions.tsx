@@ -13,6 +13,7 @@ import { spacing } from '../../theme';
 import ExportLayout from './ExportLayout';
 import { formatFileSize } from './exportText';
 import FileRow from './FileRow';
+import FormatBadge from './FormatBadge';
 import FramedPoster from './FramedPoster';
 import ModeOption from './ModeOption';
 import type { ReelExport } from './useReelExport';
@@ -65,7 +66,12 @@ export default function ExportOptions({
   return (
     <ExportLayout
       source={source}
-      video={<FramedPoster file={firstFile} />}
+      video={
+        <>
+          <FramedPoster file={firstFile} />
+          <FormatBadge plan={firstFile.plan} />
+        </>
+      }
       footer={
         <Button
           label={t('reelExport.export')}
