@@ -1,20 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../components/AppText';
 import EmptyState from '../components/EmptyState';
-import FloatingButton, {
-  FLOATING_BUTTON_CLEARANCE,
-} from '../components/FloatingButton';
+import FloatingButton from '../components/FloatingButton';
 import ReadError from '../components/ReadError';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
+import ScreenScrollView from '../components/ScreenScrollView';
 import Skeleton from '../components/Skeleton';
 import { useTagMarkCounts, useTags } from '../hooks/useTags';
 import { MAX_WATCH_TAG_COUNT, type Tag } from '../tags/model';
-import { spacing } from '../theme';
 import DeleteTagSheet from './tags/DeleteTagSheet';
 import TagEditorSheet from './tags/TagEditorSheet';
 import TagList from './tags/TagList';
@@ -30,7 +24,6 @@ type OpenSheet = { type: 'editor'; tag?: Tag } | { type: 'delete'; tag: Tag };
 
 export default function TagsScreen(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const tagsQuery = useTags();
   const { data: markCounts } = useTagMarkCounts();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -44,7 +37,11 @@ export default function TagsScreen(): ReactElement {
       return <ReadError onRetry={tagsQuery.refetch} />;
     }
     if (tagsQuery.isPending) {
-      return <Skeleton heights={SKELETON_HEIGHTS} />;
+      return (
+        <ScreenScrollView>
+          <Skeleton heights={SKELETON_HEIGHTS} />
+        </ScreenScrollView>
+      );
     }
     if (tags.length === 0) {
       return (
@@ -56,32 +53,17 @@ export default function TagsScreen(): ReactElement {
       );
     }
     return (
-      <>
-        <AppText variant="bodySmall" color="onSurfaceVariant">
-          {t('tags.summary', {
-            count: tags.filter(tag => tag.onWatch).length,
-            limit: MAX_WATCH_TAG_COUNT,
-          })}
-        </AppText>
-        <TagList
-          tags={tags}
-          getMarkCount={getMarkCount}
-          onEdit={tag => setSheet({ type: 'editor', tag })}
-        />
-      </>
+      <TagList
+        tags={tags}
+        getMarkCount={getMarkCount}
+        onEdit={tag => setSheet({ type: 'editor', tag })}
+      />
     );
   }
 
   return (
     <Screen header={<ScreenHeader title={t('tags.title')} />}>
-      <ScrollView
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE },
-        ]}
-      >
-        {renderContent()}
-      </ScrollView>
+      {renderContent()}
       {tagsQuery.isSuccess && (
         <FloatingButton
           label={t('tags.newTag')}
@@ -109,7 +91,3 @@ export default function TagsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: spacing.md },
-});

@@ -2,15 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedStyle,
-  useSharedValue,
+  useDerivedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import Icon from '../../components/Icon';
 import { createStylesHook, MIN_TARGET_SIZE, radius } from '../../theme';
-import { clamp } from '../../utils/clamp';
+import { getDraggedTop, type RowDrag } from './rowDrag';
 
 const SETTLE_DURATION_MS = 150;
 
@@ -19,8 +20,11 @@ interface DraggableRowProps {
   index: number;
   /** The ids of all rows in their shown order, which a drag changes before it is stored. */
   shownIds: SharedValue<string[]>;
+  /** The list's drag in progress, which may be another row's. */
+  drag: SharedValue<RowDrag | null>;
   /** The distance between the tops of two rows. */
   rowPitch: number;
+  rowCount: number;
   onDrop: (toIndex: number) => void;
   onHeightChange: (height: number) => void;
   children: ReactNode;
@@ -31,37 +35,65 @@ export default function DraggableRow({
   id,
   index,
   shownIds,
+  drag,
   rowPitch,
+  rowCount,
   onDrop,
   onHeightChange,
   children,
 }: DraggableRowProps): ReactElement {
   const styles = useStyles();
-  const draggedTop = useSharedValue<number | null>(null);
+  const draggedTop = useDerivedValue(() => {
+    const rowDrag = drag.get();
+    return rowDrag?.id === id
+      ? getDraggedTop(rowDrag, rowPitch, rowCount)
+      : null;
+  });
+
+  function showAtPosition(top: number): void {
+    'worklet';
+    const toIndex = Math.round(top / rowPitch);
+    if (toIndex !== shownIds.get().indexOf(id)) {
+      const otherIds = shownIds.get().filter(otherId => otherId !== id);
+      shownIds.set([
+        ...otherIds.slice(0, toIndex),
+        id,
+        ...otherIds.slice(toIndex),
+      ]);
+    }
+  }
+
+  // The row also moves under a resting finger, while the list scrolls.
+  useAnimatedReaction(
+    () => draggedTop.get(),
+    top => {
+      if (top !== null) {
+        showAtPosition(top);
+      }
+    },
+  );
 
   const panGesture = usePanGesture({
     // Activates before the enclosing scroll view does.
     minDistance: 1,
     onUpdate: ({ translationY }) => {
-      const otherIds = shownIds.get().filter(otherId => otherId !== id);
-      const top = clamp(
-        index * rowPitch + translationY,
-        0,
-        otherIds.length * rowPitch,
-      );
-      const toIndex = Math.round(top / rowPitch);
-      draggedTop.set(top);
-      if (toIndex !== shownIds.get().indexOf(id)) {
-        shownIds.set([
-          ...otherIds.slice(0, toIndex),
-          id,
-          ...otherIds.slice(toIndex),
-        ]);
+      const rowDrag = drag.get() ?? {
+        id,
+        startTop: index * rowPitch,
+        scrollDistance: 0,
+      };
+      // A second finger does not take over the drag.
+      if (rowDrag.id === id) {
+        drag.set({ ...rowDrag, translationY });
       }
     },
     onDeactivate: () => {
-      draggedTop.set(null);
-      scheduleOnRN(onDrop, shownIds.get().indexOf(id));
+      const rowDrag = drag.get();
+      if (rowDrag?.id === id) {
+        showAtPosition(getDraggedTop(rowDrag, rowPitch, rowCount));
+        drag.set(null);
+        scheduleOnRN(onDrop, shownIds.get().indexOf(id));
+      }
     },
   });
 

@@ -1,14 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import AppText from '../../components/AppText';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { useRetryableWrite } from '../../hooks/useRetryableWrite';
 import { useMoveTag, useUpdateTag } from '../../hooks/useTags';
-import type { Tag } from '../../tags/model';
+import { MAX_WATCH_TAG_COUNT, type Tag } from '../../tags/model';
 import { canPutTagOnWatch } from '../../tags/rules';
 import { spacing } from '../../theme';
 import DraggableRow from './DraggableRow';
+import DragScrollView from './DragScrollView';
+import type { RowDrag } from './rowDrag';
 import TagRow, { TAG_ROW_HEIGHT } from './TagRow';
 
 interface TagListProps {
@@ -30,6 +32,7 @@ export default function TagList({
   const [rowHeight, setRowHeight] = useState(TAG_ROW_HEIGHT);
   const rowPitch = rowHeight + spacing.sm;
   const shownIds = useSharedValue(tags.map(tag => tag.id));
+  const drag = useSharedValue<RowDrag | null>(null);
 
   // A failed move also returns the rows to the stored order.
   useEffect(
@@ -46,14 +49,28 @@ export default function TagList({
   }
 
   return (
-    <View style={{ height: tags.length * rowPitch }}>
+    <DragScrollView
+      drag={drag}
+      rowPitch={rowPitch}
+      rowCount={tags.length}
+      header={
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {t('tags.summary', {
+            count: tags.filter(tag => tag.onWatch).length,
+            limit: MAX_WATCH_TAG_COUNT,
+          })}
+        </AppText>
+      }
+    >
       {tags.map((tag, index) => (
         <DraggableRow
           key={tag.id}
           id={tag.id}
           index={index}
           shownIds={shownIds}
+          drag={drag}
           rowPitch={rowPitch}
+          rowCount={tags.length}
           onHeightChange={height =>
             setRowHeight(Math.max(height, TAG_ROW_HEIGHT))
           }
@@ -70,6 +87,6 @@ export default function TagList({
           />
         </DraggableRow>
       ))}
-    </View>
+    </DragScrollView>
   );
 }
