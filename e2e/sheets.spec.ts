@@ -1,4 +1,6 @@
 import { expect, test } from './support/preview';
+import { addPlayerTags } from './support/seedTags';
+import { editStoredData } from './support/storedData';
 
 test('a sheet that is reopened while it slides out stays open', async ({
   page,
@@ -36,10 +38,59 @@ test('a sheet that gets shorter keeps its focused field in view', async ({
   await noteField.click();
 
   // The height that a keyboard leaves on a small phone.
-  const scrollView = preview.phone.getByRole('dialog').locator('../..');
-  await scrollView.evaluate(element => (element.style.maxHeight = '280px'));
+  await preview.phone
+    .getByRole('dialog')
+    .evaluate(element => (element.style.maxHeight = '280px'));
   await expect(noteField).toBeInViewport({ ratio: 1 });
   await expect(preview.getButton('Save')).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('a sheet that is taller than the screen', () => {
+  test.beforeEach(async ({ page, preview }) => {
+    await page.goto('/?size=360x640');
+    await preview.loadSampleData();
+    await editStoredData(page, addPlayerTags);
+  });
+
+  test('shows Save without scrolling', async ({ preview }) => {
+    await preview.pressButton(/Sunday five-a-side/);
+    await preview.pressButton('Add mark');
+    await expect(preview.getButton('Save')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('scrolls a focused field clear of its buttons', async ({ preview }) => {
+    await preview.pressButton(/Sunday five-a-side/);
+    await preview.pressButton('Add mark');
+    const noteField = preview.phone.getByLabel('Note', { exact: true });
+    await noteField.click();
+
+    await expect(async () => {
+      const noteBottom = await noteField.evaluate(
+        element => element.getBoundingClientRect().bottom,
+      );
+      expect(
+        (await preview.getButton('Save').boundingBox())?.y,
+      ).toBeGreaterThan(noteBottom);
+    }).toPass();
+  });
+
+  test("scrolls to a field's error", async ({ preview }) => {
+    await preview.pressButton('Tags');
+    await preview.pressButton('New tag');
+    await preview.phone
+      .getByRole('switch', { name: 'Own clip length' })
+      .click();
+    // The height that a keyboard leaves on a small phone.
+    await preview.phone
+      .getByRole('dialog')
+      .evaluate(element => (element.style.maxHeight = '280px'));
+    await preview.pressButton('Increase After a mark');
+    await preview.pressButton('Save');
+
+    await expect(
+      preview.getVisibleText('Give the tag a name.'),
+    ).toBeInViewport();
+  });
 });
 
 test("a sheet does not cover the screen that a snackbar's action opens", async ({

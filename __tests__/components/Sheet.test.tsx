@@ -14,7 +14,7 @@ function queryNewTagButton() {
 }
 
 async function performEscapeGesture(): Promise<void> {
-  await fireEvent(screen.getByLabelText('Name'), 'accessibilityEscape');
+  await fireEvent(screen.getByLabelText('New tag'), 'accessibilityEscape');
 }
 
 beforeEach(async () => {

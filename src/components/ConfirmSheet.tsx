@@ -18,13 +18,14 @@ interface ConfirmSheetProps {
   onConfirm: () => void;
   isDestructive?: boolean;
   isBusy?: boolean;
+  isConfirmDisabled?: boolean;
   /** Shows the write error, and turns the confirming button into Retry. */
   hasWriteFailed?: boolean;
   isDismissible?: boolean;
   children?: ReactNode;
 }
 
-/** A sheet that ends in Cancel and one confirming action: a question, or a short form. */
+/** A sheet with Cancel and one confirming action always in view: a question, or a short form. */
 export default function ConfirmSheet({
   message,
   confirmLabel,
@@ -32,17 +33,14 @@ export default function ConfirmSheet({
   onConfirm,
   isDestructive = false,
   isBusy = false,
+  isConfirmDisabled = false,
   hasWriteFailed = false,
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Sheet {...sheetProps} shouldScrollToEnd={hasWriteFailed}>
-      {message !== undefined && (
-        <AppText color="onSurfaceVariant">{message}</AppText>
-      )}
-      {children}
+  const footer = (
+    <>
       {hasWriteFailed && (
         <Notice tone="error" title={t('common.writeError')} isOnSurface />
       )}
@@ -56,9 +54,18 @@ export default function ConfirmSheet({
           label={hasWriteFailed ? t('common.retry') : confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isBusy={isBusy}
+          disabled={isConfirmDisabled}
           onPress={onConfirm}
         />
       </ButtonRow>
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} footer={footer}>
+      {message !== undefined && (
+        <AppText color="onSurfaceVariant">{message}</AppText>
+      )}
+      {children}
     </Sheet>
   );
 }

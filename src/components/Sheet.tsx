@@ -36,8 +36,8 @@ interface SheetProps {
   visibleTopHeight?: number;
   /** Leaves vertical drags on the content to a list that scrolls by itself. */
   hasNestedList?: boolean;
-  /** Scrolls a tall sheet to its end when it grows, for an error that appears there. */
-  shouldScrollToEnd?: boolean;
+  /** Stays in view at the bottom while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -58,7 +58,7 @@ function OpenSheet({
   isDismissible = true,
   visibleTopHeight,
   hasNestedList = false,
-  shouldScrollToEnd = false,
+  footer,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -127,7 +127,7 @@ function OpenSheet({
         title={title}
         titleAction={titleAction}
         onEscape={dismissSheet}
-        shouldScrollToEnd={shouldScrollToEnd}
+        footer={footer}
       >
         {children}
       </SheetContent>

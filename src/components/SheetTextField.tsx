@@ -3,10 +3,10 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePortalText } from '../hooks/usePortalText';
 import { createStylesHook, spacing, typography, useTheme } from '../theme';
 import AppText from './AppText';
+import SheetField from './SheetField';
 
 /** The sheet's index is -1 when closed, and approaches 0 as it opens. */
 const OPEN_SHEET_INDEX = -0.05;
@@ -34,7 +34,6 @@ export default function SheetTextField({
   const [isFocused, setIsFocused] = useState(false);
   const { maxLength, multiline } = inputProps;
   const [text, recordTypedText] = usePortalText(value);
-  useAnnouncement(errorMessage);
 
   // Focusing a field that is still off screen scrolls the sheet out of position.
   const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
@@ -50,7 +49,7 @@ export default function SheetTextField({
   );
 
   return (
-    <View style={styles.field}>
+    <SheetField errorMessage={errorMessage}>
       <View style={styles.labelRow}>
         <AppText variant="labelSmall" color="onSurfaceVariant">
           {label}
@@ -81,18 +80,12 @@ export default function SheetTextField({
           errorMessage !== undefined && styles.invalid,
         ]}
       />
-      {errorMessage !== undefined && (
-        <AppText variant="caption" color="error" role="alert">
-          {errorMessage}
-        </AppText>
-      )}
-    </View>
+    </SheetField>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    field: { gap: 6 },
     labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
     input: {
       fontFamily: typography.body.fontFamily,

@@ -85,6 +85,7 @@ export default function MarkSheet({
       }
       confirmLabel={t('common.save')}
       onConfirm={handleSave}
+      isConfirmDisabled={offsetMs === null}
       isBusy={save.isPending}
       hasWriteFailed={save.isError}
       isDismissible={

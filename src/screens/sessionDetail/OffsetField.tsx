@@ -2,10 +2,9 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
+import SheetField from '../../components/SheetField';
 import SheetTextField from '../../components/SheetTextField';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, spacing } from '../../theme';
 import { clamp } from '../../utils/clamp';
 import { formatPreciseOffset } from '../../utils/formatOffset';
@@ -39,7 +38,6 @@ export default function OffsetField({
           end: formatPreciseOffset(durationMs),
         })
       : undefined;
-  useAnnouncement(errorMessage);
 
   function handleChangeText(unit: keyof TimeInput, text: string): void {
     const newInput = { ...input, [unit]: text };
@@ -56,7 +54,7 @@ export default function OffsetField({
   }
 
   return (
-    <View style={styles.field}>
+    <SheetField errorMessage={errorMessage}>
       <View style={styles.row}>
         {units.map(unit => (
           <View key={unit} style={styles[unit]}>
@@ -83,18 +81,12 @@ export default function OffsetField({
           />
         </View>
       </View>
-      {errorMessage !== undefined && (
-        <AppText variant="caption" color="error" role="alert">
-          {errorMessage}
-        </AppText>
-      )}
-    </View>
+    </SheetField>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    field: { gap: 6 },
     row: {
       flexDirection: 'row',
       alignItems: 'flex-end',

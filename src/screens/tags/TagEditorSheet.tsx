@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
 import SheetTextField from '../../components/SheetTextField';
@@ -62,8 +61,6 @@ export default function TagEditorSheet({
     const refusal = findTagNameRefusal(draft.name, tags, tag?.id);
     setNameRefusal(refusal);
     if (refusal !== null) {
-      // Above the keyboard, the sheet is too short to show both Save and the name's error.
-      Keyboard.dismiss();
       return;
     }
     if (tag) {
