@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import CardPoster from '../../components/CardPoster';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
 import Touchable from '../../components/Touchable';
-import VideoThumbnail from '../../components/VideoThumbnail';
 import { useOpenReel } from '../../hooks/useOpenReel';
 import { usePauseWhileCovered } from '../../hooks/usePauseWhileCovered';
 import { useDiscardReel } from '../../hooks/useReels';
@@ -33,10 +33,8 @@ export default function DraftCard({
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openReel(reel)} style={styles.content}>
-        <VideoThumbnail
-          assetUri={video.assetUri}
-          positionMs={video.durationMs / 2}
-          style={styles.thumbnail}
+        <CardPoster
+          frame={{ assetUri: video.assetUri, positionMs: video.durationMs / 2 }}
         />
         <View style={styles.text}>
           <AppText
@@ -88,6 +86,5 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     borderRadius: radius.card,
   },
-  thumbnail: { width: 76, height: 52, borderRadius: 12 },
   text: { flex: 1 },
 });

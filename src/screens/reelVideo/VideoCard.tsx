@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import CardPoster from '../../components/CardPoster';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
-import VideoThumbnail from '../../components/VideoThumbnail';
 import { useSessionTiming } from '../../hooks/useSessionTiming';
 import type { SessionSummary } from '../../sessions/store';
 import { createStylesHook, spacing, type ColorName } from '../../theme';
@@ -46,29 +46,26 @@ export default function VideoCard({
   const status = isMissing
     ? 'missing'
     : getAlignmentStatus(video, entry.session);
+  const posterFrame = {
+    assetUri: video.assetUri,
+    positionMs: getPosterPositionMs(video),
+  };
   return (
     <Card style={styles.card}>
-      <View style={styles.poster}>
+      <CardPoster frame={isMissing ? undefined : posterFrame} isLarge>
         {isMissing ? (
           <Icon name="videoOff" color="onSurfaceVariant" />
         ) : (
-          <>
-            <VideoThumbnail
-              assetUri={video.assetUri}
-              positionMs={getPosterPositionMs(video)}
-              style={StyleSheet.absoluteFill}
-            />
-            <AppText
-              variant="labelSmall"
-              color="onVideo"
-              isTabular
-              style={styles.duration}
-            >
-              {formatDuration(video.durationMs)}
-            </AppText>
-          </>
+          <AppText
+            variant="labelSmall"
+            color="onVideo"
+            isTabular
+            style={styles.duration}
+          >
+            {formatDuration(video.durationMs)}
+          </AppText>
         )}
-      </View>
+      </CardPoster>
       <View style={styles.details}>
         <View>
           <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
@@ -102,15 +99,6 @@ const useStyles = createStylesHook(colors =>
       alignItems: 'center',
       padding: spacing.sm,
       paddingRight: 0,
-    },
-    poster: {
-      width: 100,
-      height: 68,
-      alignItems: 'center',
-      justifyContent: 'center',
-      overflow: 'hidden',
-      borderRadius: 12,
-      backgroundColor: colors.surfaceVariant,
     },
     duration: {
       position: 'absolute',

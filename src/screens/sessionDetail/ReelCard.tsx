@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import CardPoster from '../../components/CardPoster';
 import Icon from '../../components/Icon';
-import VideoThumbnail from '../../components/VideoThumbnail';
 import { useServices } from '../../context/ServicesContext';
 import { useOpenReel } from '../../hooks/useOpenReel';
 import { useSessionVideos } from '../../hooks/useSessionVideos';
@@ -34,14 +34,11 @@ export default function ReelCard({ reel, style }: ReelCardProps): ReactElement {
   const isDone = state === 'done';
   return (
     <Card onPress={() => openReel(reel)} style={[styles.card, style]}>
-      <View style={styles.poster}>
-        {poster && (
-          <VideoThumbnail {...poster} style={StyleSheet.absoluteFill} />
-        )}
+      <CardPoster frame={poster}>
         <View style={styles.badge}>
           <Icon name={isDone ? 'play' : 'edit'} size={14} color="onVideo" />
         </View>
-      </View>
+      </CardPoster>
       <View style={styles.text}>
         <AppText
           variant="label"
@@ -73,15 +70,6 @@ const useStyles = createStylesHook(colors =>
       flexDirection: 'row',
       alignItems: 'center',
       padding: spacing.sm,
-    },
-    poster: {
-      width: 76,
-      height: 52,
-      alignItems: 'center',
-      justifyContent: 'center',
-      overflow: 'hidden',
-      borderRadius: 12,
-      backgroundColor: colors.surfaceVariant,
     },
     badge: {
       padding: 7,
