@@ -46,7 +46,9 @@ async function resumeSession(markCount: number): Promise<void> {
   });
   await renderApp(services);
   await pressButton('Keep marking');
-  await screen.findByText(`Recording · ${markCount} marks`);
+  await screen.findByText(
+    `Recording · ${markCount.toLocaleString('en')} marks`,
+  );
 }
 
 it('stores no session until Start is pressed', async () => {

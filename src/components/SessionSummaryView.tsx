@@ -38,7 +38,7 @@ export default function SessionSummaryView({
         </View>
         <View style={styles.count}>
           <AppText variant="heading" isTabular>
-            {summary.markCount}
+            {t('common.number', { value: summary.markCount })}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {t('common.markUnit', { count: summary.markCount })}

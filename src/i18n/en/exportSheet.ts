@@ -34,13 +34,15 @@ export const exportSheet = {
     everyVideo: 'Clips and markers from every video',
   },
   omitted: {
-    title_one: '{{count}} mark is left out',
-    title_other: '{{count}} marks are left out',
+    title_one: '{{count, number}} mark is left out',
+    title_other: '{{count, number}} marks are left out',
     outsideVideo:
       'Only marks within this video are included. Choose another start for the rest.',
     beforeSession: 'Only marks after the start of the session are included.',
-    outsideEveryVideo_one: 'Leaves out {{count}} mark that was not filmed.',
-    outsideEveryVideo_other: 'Leaves out {{count}} marks that were not filmed.',
+    outsideEveryVideo_one:
+      'Leaves out {{count, number}} mark that was not filmed.',
+    outsideEveryVideo_other:
+      'Leaves out {{count, number}} marks that were not filmed.',
   },
   missing: 'This session no longer exists',
   empty: {

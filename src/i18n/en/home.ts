@@ -4,8 +4,8 @@ export const home = {
   newReelHint: 'Turn your marks into a video',
   sessions: 'Sessions',
   sessionCount_zero: 'None yet',
-  sessionCount_one: '{{count}} saved',
-  sessionCount_other: '{{count}} saved',
+  sessionCount_one: '{{count, number}} saved',
+  sessionCount_other: '{{count, number}} saved',
   tags: 'Tags',
   watchTagCount: '{{count}} on watch',
   settings: 'Settings',
@@ -35,8 +35,8 @@ export const home = {
     message: 'Your data was saved by a newer version of the app.',
   },
   skippedRecords: {
-    title_one: '{{count}} saved item could not be read',
-    title_other: '{{count}} saved items could not be read',
+    title_one: '{{count, number}} saved item could not be read',
+    title_other: '{{count, number}} saved items could not be read',
     message: 'Nothing was deleted, and everything else works as usual.',
   },
 } as const;

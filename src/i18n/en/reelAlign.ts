@@ -23,8 +23,10 @@ export const reelAlign = {
     headerEndLocal: 'the time the recording stopped',
     photoLibrary: 'the date in your photo library',
   },
-  coverage_one: '{{coveredCount}} of {{count}} mark is in this video',
-  coverage_other: '{{coveredCount}} of {{count}} marks are in this video',
+  coverage_one:
+    '{{coveredCount, number}} of {{count, number}} mark is in this video',
+  coverage_other:
+    '{{coveredCount, number}} of {{count, number}} marks are in this video',
   status: {
     automatic: 'Aligned from {{source}}',
     confirmed: 'Alignment confirmed',
@@ -56,7 +58,7 @@ export const reelAlign = {
   nudgeLater: 'Move marks {{seconds}} s later',
   offset: 'Correction {{offset}}',
   alignToFrame: 'This frame is the mark',
-  applyToCamera: 'Correct all {{count}} videos from this camera',
+  applyToCamera: 'Correct all {{count, number}} videos from this camera',
   confirmAndContinue: 'Looks right, continue',
   confirmAndCheckNext: 'Looks right, next video',
   backToMark: 'Back to mark',

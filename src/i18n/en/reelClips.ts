@@ -47,7 +47,7 @@ export const reelClips = {
     labelWithVideo: '{{tag}} at {{time}} in {{fileName}}',
     include: 'Include {{clip}}',
     range: '{{start}}–{{end}} · {{duration}} s',
-    moreMarks: '+{{count}}',
+    moreMarks: '+{{count, number}}',
     trimHint: 'Shows this clip and its trim handles',
   },
   trim: {
@@ -107,15 +107,15 @@ export const reelClips = {
       'Clips are shortened around their marks, to no less than 2 s each.',
     fitted: 'Fits in {{seconds}} s',
     current: 'Your reel is {{duration}} long',
-    excess_one: 'Exclude {{count}} clip to fit {{seconds}} s',
-    excess_other: 'Exclude {{count}} clips to fit {{seconds}} s',
+    excess_one: 'Exclude {{count, number}} clip to fit {{seconds}} s',
+    excess_other: 'Exclude {{count, number}} clips to fit {{seconds}} s',
     excessMessage:
       'With every clip at its shortest, your reel is {{duration}} long.',
   },
   tags: {
     title: 'Include by tag',
     include: 'Include {{tag}}',
-    count: '{{includedCount}} of {{markCount}}',
+    count: '{{includedCount, number}} of {{markCount, number}}',
   },
   timing: {
     message:

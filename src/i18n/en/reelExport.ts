@@ -2,8 +2,8 @@ export const reelExport = {
   export: 'Export',
   modeLabel: 'What to export',
   modes: { single: 'One reel', byCategory: 'One video per tag' },
-  videoCount_one: '{{count}} video',
-  videoCount_other: '{{count}} videos',
+  videoCount_one: '{{count, number}} video',
+  videoCount_other: '{{count, number}} videos',
   summary: '{{contents}} · {{duration}}',
   summaryWithSize: '{{contents}} · {{duration}} · about {{size}}',
   format: '{{width}} × {{height}} · {{frameRate}} fps',
@@ -21,10 +21,12 @@ export const reelExport = {
     single: 'Exporting your reel',
     several: 'Exporting {{number}} of {{total}}',
     keepOpen: 'Keep Tapreel open.',
-    secondsLeft_one: 'About {{count}} second left. Keep Tapreel open.',
-    secondsLeft_other: 'About {{count}} seconds left. Keep Tapreel open.',
-    minutesLeft_one: 'About {{count}} minute left. Keep Tapreel open.',
-    minutesLeft_other: 'About {{count}} minutes left. Keep Tapreel open.',
+    secondsLeft_one: 'About {{count, number}} second left. Keep Tapreel open.',
+    secondsLeft_other:
+      'About {{count, number}} seconds left. Keep Tapreel open.',
+    minutesLeft_one: 'About {{count, number}} minute left. Keep Tapreel open.',
+    minutesLeft_other:
+      'About {{count, number}} minutes left. Keep Tapreel open.',
   },
   fileStatus: {
     waiting: 'Waiting',
@@ -61,7 +63,7 @@ export const reelExport = {
     },
     sourceMissing: {
       title_one: 'A video is missing',
-      title_other: '{{count}} videos are missing',
+      title_other: '{{count, number}} videos are missing',
       message: 'Tapreel can no longer open {{fileNames}}. Your edits are kept.',
       action: 'Pick again',
     },
@@ -69,7 +71,7 @@ export const reelExport = {
   },
   done: {
     saved_one: 'Saved to your library',
-    saved_other: '{{count}} videos saved to your library',
+    saved_other: '{{count, number}} videos saved to your library',
     deniedTitle: 'Ready, but not in your library',
     deniedMessage:
       'Tapreel is not allowed to add to your photo library. Share from here, or allow it in settings.',

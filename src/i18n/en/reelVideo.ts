@@ -17,8 +17,10 @@ export const reelVideo = {
   markMoments: 'Mark moments',
   addMarks: 'Add marks while you watch',
   remove: 'Remove {{fileName}}',
-  coverage_one: '{{coveredCount}} of {{count}} mark is on video',
-  coverage_other: '{{coveredCount}} of {{count}} marks are on video',
+  coverage_one:
+    '{{coveredCount, number}} of {{count, number}} mark is on video',
+  coverage_other:
+    '{{coveredCount, number}} of {{count, number}} marks are on video',
   noMarks: 'No marks yet. Add them while you watch.',
   status: {
     automatic: 'Aligned automatically',

@@ -9,7 +9,7 @@ export const sessionDetail = {
   filter: {
     label: 'Filter by tag',
     all: 'All',
-    option: '{{name}} {{count}}',
+    option: '{{name}} {{count, number}}',
   },
   markLabel: '{{offset}}, {{tag}}',
   markLabelWithNote: '{{offset}}, {{tag}}, {{note}}',
@@ -33,7 +33,7 @@ export const sessionDetail = {
   reels: {
     title: 'Reels',
     done_one: 'Highlight reel',
-    done_other: '{{count}} reels by tag',
+    done_other: '{{count, number}} reels by tag',
     doneDetail: '{{duration}} · {{date}}',
     step: 'Step {{step}} of 5',
   },

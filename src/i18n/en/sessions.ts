@@ -19,11 +19,11 @@ export const sessions = {
   selectAll: 'Select all',
   deselectAll: 'Deselect all',
   stopSelecting: 'Stop selecting',
-  selectedCount: '{{count}} selected',
+  selectedCount: '{{count, number}} selected',
   mergeHint: 'Select two or more sessions to merge them.',
   merge: {
     action: 'Merge',
-    title: 'Merge {{count}} sessions?',
+    title: 'Merge {{count, number}} sessions?',
     message:
       'They become this one session, with all their marks, videos and reels. This cannot be undone.',
     confirm: 'Merge sessions',
@@ -50,7 +50,7 @@ export const sessions = {
   },
   delete: {
     title_one: 'Delete this session?',
-    title_other: 'Delete {{count}} sessions?',
+    title_other: 'Delete {{count, number}} sessions?',
     message_one:
       'Its marks and reels are removed from Tapreel. Videos in your photo library stay.',
     message_other:
@@ -63,6 +63,6 @@ export const sessions = {
       phone: 'Deleting it stops the recording.',
     },
     done_one: '“{{name}}” deleted',
-    done_other: '{{count}} sessions deleted',
+    done_other: '{{count, number}} sessions deleted',
   },
 } as const;

@@ -42,9 +42,10 @@ export const tags = {
     action: 'Delete tag',
     title: 'Delete “{{name}}”?',
     message_zero: 'No marks have this tag.',
-    message_one: '{{count}} mark has this tag. Choose the tag it gets instead.',
+    message_one:
+      '{{count, number}} mark has this tag. Choose the tag it gets instead.',
     message_other:
-      '{{count}} marks have this tag. Choose the tag they get instead.',
+      '{{count, number}} marks have this tag. Choose the tag they get instead.',
     uncountedMessage: 'Choose the tag that its marks get instead.',
   },
 } as const;

@@ -9,7 +9,7 @@ export const videoMarking = {
   recentMarks: 'Latest in this video',
   showMark: 'Show the mark at {{time}}',
   undoLabel: 'Undo last mark',
-  continueWithCount_one: 'Continue with {{count}} mark',
-  continueWithCount_other: 'Continue with {{count}} marks',
-  limitReached: 'A session holds at most {{count}} marks.',
+  continueWithCount_one: 'Continue with {{count, number}} mark',
+  continueWithCount_other: 'Continue with {{count, number}} marks',
+  limitReached: 'A session holds at most {{count, number}} marks.',
 } as const;
