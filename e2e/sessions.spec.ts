@@ -1,6 +1,9 @@
 import { generateData } from '../dev/benchmarks/generateData';
-import { MIN_TAP_INTERVAL_MS } from '../src/sessions/model';
-import { dragBy, startHold } from './support/gestures';
+import {
+  HOLD_TO_END_DURATION_MS,
+  MIN_TAP_INTERVAL_MS,
+} from '../src/sessions/model';
+import { dragBy, holdByTouch, startHold } from './support/gestures';
 import { expect, test } from './support/preview';
 import {
   pressWatchButton,
@@ -55,9 +58,31 @@ test('a full hold ends the session, and a click does not', async ({
   await preview.pressButton(/^Goal/);
 
   await startHold(preview.getButton('Hold to end'));
-  await expect(preview.getButton('Make a reel')).toBeVisible();
+  await expect(preview.getVisibleText('Release to end')).toBeVisible();
   await page.mouse.up();
   await expect(preview.getButton(TIMELINE_ROW_NAME)).toHaveText([/Goal/]);
+});
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('the release of Hold to end presses nothing on the next screen', async ({
+    page,
+    preview,
+  }) => {
+    await startPhoneSession(preview);
+    await preview.pressButton('Mark');
+    await holdByTouch(
+      preview.getButton('Hold to end'),
+      HOLD_TO_END_DURATION_MS + 1000,
+    );
+
+    await preview.getButton('Make a reel').waitFor();
+    // A stray press would need time to open its screen or sheet.
+    await page.waitForTimeout(1000);
+    await expect(preview.getButton('Make a reel')).toBeVisible();
+    await expect(preview.phone.getByRole('dialog')).toBeHidden();
+  });
 });
 
 test('the keyboard marks once per key press', async ({ preview }) => {
@@ -109,7 +134,7 @@ test('2,000 marks scroll to the end with only the visible rows mounted', async (
   preview,
 }) => {
   await editStoredData(page, database => generateData(database, [2000]));
-  await preview.pressButton(/2000/);
+  await preview.pressButton(/2,000/);
   await preview.phone.getByTestId('timeline').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 200_000);

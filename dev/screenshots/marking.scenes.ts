@@ -28,10 +28,10 @@ test('marking', async ({ page, preview, capture }) => {
   await preview.pressButton('Mark');
   await capture('marking-write-failed');
 
-  // Without this fault, the hold could end the session before the capture.
-  await preview.setFault('Suspend reads');
   await startHold(preview.getButton('Hold to end'));
   await capture('marking-holding');
+  await preview.getVisibleText('Release to end').waitFor();
+  await capture('marking-hold-complete');
   await page.mouse.up();
 });
 

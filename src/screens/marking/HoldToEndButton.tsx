@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, {
@@ -15,27 +15,36 @@ import { createStylesHook, radius, spacing } from '../../theme';
 
 const RESET_DURATION_MS = 200;
 
+const LABEL_KEY_BY_PHASE = {
+  idle: 'marking.holdToEnd',
+  holding: 'marking.keepHolding',
+  complete: 'marking.releaseToEnd',
+} as const;
+
+type HoldPhase = keyof typeof LABEL_KEY_BY_PHASE;
+
 interface HoldToEndButtonProps {
   /** Without it, the button is disabled. */
   onEnd?: () => void;
 }
 
+/** Calls `onEnd` on the release of a complete hold, so that the next screen never opens under the finger. */
 export default function HoldToEndButton({
   onEnd,
 }: HoldToEndButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isHolding, setIsHolding] = useState(false);
+  const [phase, setPhase] = useState<HoldPhase>('idle');
+  const isPressed = phase !== 'idle';
   const progress = useSharedValue(0);
-  const handleHoldComplete = useEffectEvent(() => onEnd?.());
 
   // Pressable's own long press gives up when the finger moves 10 dp, while the fill would go on.
   useEffect(() => {
-    if (!isHolding) {
+    if (!isPressed) {
       return;
     }
     const timeout = setTimeout(
-      () => handleHoldComplete(),
+      () => setPhase('complete'),
       HOLD_TO_END_DURATION_MS,
     );
     progress.set(0);
@@ -51,11 +60,19 @@ export default function HoldToEndButton({
       clearTimeout(timeout);
       progress.set(withTiming(0, { duration: RESET_DURATION_MS }));
     };
-  }, [isHolding, progress]);
+  }, [isPressed, progress]);
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: progress.get() }],
   }));
 
+  function handlePressOut(): void {
+    setPhase('idle');
+    if (phase === 'complete') {
+      onEnd?.();
+    }
+  }
+
+  const contentColor = phase === 'complete' ? 'onError' : 'onSurface';
   return (
     <Pressable
       role="button"
@@ -63,14 +80,18 @@ export default function HoldToEndButton({
       accessibilityActions={[{ name: 'end', label: t('marking.end') }]}
       onAccessibilityAction={onEnd}
       disabled={onEnd === undefined}
-      onPressIn={() => setIsHolding(true)}
-      onPressOut={() => setIsHolding(false)}
-      style={[styles.button, onEnd === undefined && styles.disabled]}
+      onPressIn={() => setPhase('holding')}
+      onPressOut={handlePressOut}
+      style={[
+        styles.button,
+        phase === 'complete' && styles.complete,
+        onEnd === undefined && styles.disabled,
+      ]}
     >
       <Animated.View testID="hold-progress" style={[styles.fill, fillStyle]} />
-      <Icon name="stop" size={18} />
-      <AppText variant="heading" selectable={false}>
-        {t(isHolding ? 'marking.keepHolding' : 'marking.holdToEnd')}
+      <Icon name="stop" size={18} color={contentColor} />
+      <AppText variant="heading" color={contentColor} selectable={false}>
+        {t(LABEL_KEY_BY_PHASE[phase])}
       </AppText>
     </Pressable>
   );
@@ -88,6 +109,7 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radius.pill,
       backgroundColor: colors.surfaceVariant,
     },
+    complete: { backgroundColor: colors.error },
     disabled: { opacity: 0.4 },
     fill: {
       position: 'absolute',
