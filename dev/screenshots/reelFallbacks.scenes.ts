@@ -1,0 +1,38 @@
+import { openClipsStep } from '../../e2e/support/reelWizard';
+import { test } from './capture';
+
+test('step 1 loading and unreadable', async ({ preview, capture }) => {
+  await preview.getVisibleText('6 on watch').waitFor();
+  await preview.setFault('Suspend reads');
+  await preview.pressButton('New Highlight Reel');
+  await capture('reelSession-loading');
+
+  await preview.setFault('Fail reads');
+  await preview.setFault('Suspend reads', false);
+  await preview.getButton('Retry').waitFor();
+  await capture('reelSession-read-error');
+});
+
+/** The screens of steps 5 to 2, in the order in which Back shows them. */
+const SCREEN_NAMES = ['export', 'clips', 'reelAlign', 'reelVideo'];
+
+for (const [state, fault] of Object.entries({
+  loading: 'Suspend reads',
+  'read-error': 'Fail reads',
+})) {
+  test(`steps 2 to 5, ${state}`, async ({ page, preview, capture }) => {
+    await openClipsStep(preview);
+    await preview.pressButton('Continue');
+    await preview.getButton('Export').waitFor();
+    await page.reload();
+    const draftButton = preview.getButton(/Continue your reel/);
+    await draftButton.waitFor();
+    await preview.setFault(fault);
+    await draftButton.click();
+
+    for (const screenName of SCREEN_NAMES) {
+      await capture(`${screenName}-${state}`);
+      await preview.pressButton('Back');
+    }
+  });
+}
