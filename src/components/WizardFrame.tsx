@@ -1,15 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { createStylesHook, radius, spacing } from '../theme';
-import AppText from './AppText';
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
-
-const STEPS = [1, 2, 3, 4, 5] as const;
+import WizardProgress, { type WizardStep } from './WizardProgress';
 
 interface WizardFrameProps {
-  step: (typeof STEPS)[number];
+  step: WizardStep;
   headerActions?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
@@ -23,29 +19,12 @@ export default function WizardFrame({
   children,
 }: WizardFrameProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const header = (
     <>
       <ScreenHeader title={t(`wizardFrame.step${step}.title`)}>
         {headerActions}
       </ScreenHeader>
-      <View style={styles.progress}>
-        <View style={styles.segments}>
-          {STEPS.map(segment => (
-            <View
-              key={segment}
-              style={[styles.segment, segment <= step && styles.reachedSegment]}
-            />
-          ))}
-        </View>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-          {t('wizardFrame.progress', {
-            step,
-            stepCount: STEPS.length,
-            purpose: t(`wizardFrame.step${step}.purpose`),
-          })}
-        </AppText>
-      </View>
+      <WizardProgress step={step} />
     </>
   );
   return (
@@ -54,21 +33,3 @@ export default function WizardFrame({
     </Screen>
   );
 }
-
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    progress: {
-      gap: spacing.sm,
-      paddingHorizontal: spacing.md,
-      paddingBottom: 12,
-    },
-    segments: { flexDirection: 'row', gap: spacing.xs },
-    segment: {
-      flex: 1,
-      height: 4,
-      borderRadius: radius.pill,
-      backgroundColor: colors.surfaceVariant,
-    },
-    reachedSegment: { backgroundColor: colors.primary },
-  }),
-);

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tag } from '../tags/model';
 import { useTheme } from '../theme';
@@ -11,8 +11,8 @@ export function useTagAppearance(): (
 ) => TagAppearance {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return useCallback(
-    tag => tag ?? { name: t('common.untagged'), colorHex: colors.untagged },
-    [colors, t],
-  );
+  return useMemo(() => {
+    const untagged = { name: t('common.untagged'), colorHex: colors.untagged };
+    return tag => tag ?? untagged;
+  }, [colors, t]);
 }

@@ -49,6 +49,10 @@ export default function ReelAlignScreen({
       </WizardFrame>
     );
   }
+  // The default video depends on the alignment, and must not change under the user.
+  if (video.id !== selectedVideoId) {
+    setSelectedVideoId(video.id);
+  }
   return (
     <AlignStep
       source={result.source}

@@ -55,8 +55,7 @@ export default function AlignStep({
   const clipWindow = selection?.clipWindow;
 
   function correctVideo(correction: Correction, onStored?: () => void): void {
-    // The default video and mark depend on the alignment, and must not change under the user.
-    onSelectVideo(video.id);
+    // The default mark depends on the alignment, and must not change under the user.
     selectMark(selection?.mark.id ?? null);
     correctAlignment({ videoId: video.id, correction, isForCamera }, onStored);
   }

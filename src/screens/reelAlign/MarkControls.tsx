@@ -93,7 +93,7 @@ export default function MarkControls({
           {...getStepProps(markIndex + 1)}
         />
       </View>
-      <NudgeRow alignOffsetMs={video.alignOffsetMs} onNudge={onNudge} />
+      <NudgeRow video={video} onNudge={onNudge} />
       <Button
         label={t('reelAlign.alignToFrame')}
         icon="crosshair"
@@ -102,14 +102,15 @@ export default function MarkControls({
         onPress={onAlignToFrame}
         style={styles.alignButton}
       />
-      <MarkListSheet
-        isOpen={isListOpen}
-        source={source}
-        video={video}
-        selectedIndex={markIndex}
-        onSelect={onSelectMark}
-        onClose={() => setIsListOpen(false)}
-      />
+      {isListOpen && (
+        <MarkListSheet
+          source={source}
+          video={video}
+          selectedIndex={markIndex}
+          onSelect={onSelectMark}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
     </Card>
   );
 }

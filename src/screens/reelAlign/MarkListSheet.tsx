@@ -20,7 +20,6 @@ const ROW_HEIGHT = 56;
 const MAX_LIST_HEIGHT_RATIO = 0.6;
 
 interface MarkListSheetProps {
-  isOpen: boolean;
   source: ReelSource;
   video: VideoRef;
   selectedIndex: number;
@@ -30,7 +29,6 @@ interface MarkListSheetProps {
 
 /** Every mark of the session, since a wrong clock can put the video's own marks outside it. */
 export default function MarkListSheet({
-  isOpen,
   source: { session, marks, tags },
   video,
   selectedIndex,
@@ -83,7 +81,7 @@ export default function MarkListSheet({
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       title={t('reelAlign.marks.title')}
       hasNestedList

@@ -1,30 +1,32 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Touchable from '../../components/Touchable';
-import { createStylesHook, MIN_TARGET_SIZE } from '../../theme';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { formatDuration, formatPreciseOffset } from '../../utils/formatOffset';
-
-/** The five items share one row, which larger text would overflow. */
-const MAX_FONT_SCALE = 1.2;
+import type { VideoRef } from '../../videos/model';
+import NudgeButton, { getSign, MAX_NUDGE_FONT_SCALE } from './NudgeButton';
 
 interface NudgeRowProps {
-  alignOffsetMs: number;
+  video: VideoRef;
   onNudge: (deltaMs: number) => void;
 }
 
-function getSign(value: number): string {
-  return value < 0 ? '−' : '+';
-}
-
+/** The correction changes before the marks and the player follow it. */
 export default function NudgeRow({
-  alignOffsetMs,
+  video,
   onNudge,
 }: NudgeRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const [offsetMs, showOffset] = useOptimisticValue(video, video.alignOffsetMs);
+  const nudgeVideo = useCallback(
+    (deltaMs: number) => {
+      showOffset(video.alignOffsetMs + deltaMs);
+      onNudge(deltaMs);
+    },
+    [onNudge, showOffset, video],
+  );
 
   function formatMagnitude(magnitudeMs: number): string {
     if (magnitudeMs < millisecondsInMinute) {
@@ -35,37 +37,13 @@ export default function NudgeRow({
       : formatDuration(magnitudeMs);
   }
 
-  function renderButton(deltaMs: number): ReactElement {
-    const seconds = Math.abs(deltaMs) / 1000;
-    return (
-      <Touchable
-        aria-label={t(
-          deltaMs < 0 ? 'reelAlign.nudgeEarlier' : 'reelAlign.nudgeLater',
-          { seconds },
-        )}
-        onPress={() => onNudge(deltaMs)}
-        style={styles.button}
-      >
-        <AppText
-          variant="label"
-          isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numberOfLines={1}
-        >
-          {getSign(deltaMs) +
-            (seconds < 1 ? seconds : t('common.seconds', { value: seconds }))}
-        </AppText>
-      </Touchable>
-    );
-  }
-
   const offset =
-    (alignOffsetMs === 0 ? '' : getSign(alignOffsetMs)) +
-    formatMagnitude(Math.abs(alignOffsetMs));
+    (offsetMs === 0 ? '' : getSign(offsetMs)) +
+    formatMagnitude(Math.abs(offsetMs));
   return (
     <View style={styles.row}>
-      {renderButton(-1000)}
-      {renderButton(-100)}
+      <NudgeButton deltaMs={-1000} onNudge={nudgeVideo} />
+      <NudgeButton deltaMs={-100} onNudge={nudgeVideo} />
       <AppText
         variant="heading"
         aria-label={t('reelAlign.offset', { offset })}
@@ -73,29 +51,18 @@ export default function NudgeRow({
         isCentered
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_NUDGE_FONT_SCALE}
         style={styles.offset}
       >
         {offset}
       </AppText>
-      {renderButton(100)}
-      {renderButton(1000)}
+      <NudgeButton deltaMs={100} onNudge={nudgeVideo} />
+      <NudgeButton deltaMs={1000} onNudge={nudgeVideo} />
     </View>
   );
 }
 
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-    button: {
-      flex: 1,
-      minWidth: MIN_TARGET_SIZE,
-      minHeight: MIN_TARGET_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: 14,
-      backgroundColor: colors.surfaceVariant,
-    },
-    offset: { flex: 1.7 },
-  }),
-);
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  offset: { flex: 1.7 },
+});

@@ -33,6 +33,10 @@ export function useSelectedMark(
     marks.find(({ id }) => id === chosenMarkId) ??
     marks.find(({ offsetMs }) => offsetMs >= videoOffsetMs) ??
     marks[0];
+  // Choosing the default now spares the first nudge a render of the whole step.
+  if (choice?.videoId !== video.id) {
+    setChoice({ videoId: video.id, markId: mark?.id ?? null });
+  }
   const [clipWindow] = computeClipWindows({
     ...source,
     marks: mark ? [mark] : [],

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -24,7 +24,7 @@ export default function ClipBar({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { includedClips, preview } = editor;
+  const { includedClips, preview, getTag } = editor;
   const { controller, frame } = preview;
   const { frameCount } = plan;
   const [width, setWidth] = useState(0);
@@ -56,11 +56,21 @@ export default function ClipBar({
       },
     ],
   }));
-  const paths = buildClipBarPaths(
-    plan,
-    width,
-    index => editor.getTag(includedClips[index]?.tagId ?? null).colorHex,
-  );
+  // The playhead renders this component whenever it enters another clip.
+  const segments = useMemo(() => {
+    const paths = buildClipBarPaths(
+      plan,
+      width,
+      index => getTag(includedClips[index]?.tagId ?? null).colorHex,
+    );
+    return (
+      <Svg width={width} height={BAR_HEIGHT}>
+        {[...paths].map(([colorHex, path]) => (
+          <Path key={colorHex} d={path} fill={colorHex} />
+        ))}
+      </Svg>
+    );
+  }, [getTag, includedClips, plan, width]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -76,11 +86,7 @@ export default function ClipBar({
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={styles.target}
       >
-        <Svg width={width} height={BAR_HEIGHT}>
-          {[...paths].map(([colorHex, path]) => (
-            <Path key={colorHex} d={path} fill={colorHex} />
-          ))}
-        </Svg>
+        {segments}
         <Animated.View style={[styles.remainder, playheadStyle]}>
           <View style={styles.playhead} />
         </Animated.View>

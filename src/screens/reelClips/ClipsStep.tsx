@@ -13,7 +13,7 @@ import { createStylesHook, spacing } from '../../theme';
 import ClipsFrame from './ClipsFrame';
 import ClipList from './list/ClipList';
 import PreviewPanel from './PreviewPanel';
-import EditorSheets, { type SheetName } from './sheets/EditorSheets';
+import EditorSheet, { type SheetName } from './sheets/EditorSheet';
 import { cueJoin } from './sheets/joinPlayback';
 import Toolbar from './Toolbar';
 import { useClipEditor } from './useClipEditor';
@@ -98,13 +98,15 @@ export default function ClipsStep({
       <ClipsFrame editor={editor} canContinue={problem === null}>
         {renderContent}
       </ClipsFrame>
-      <EditorSheets
-        editor={editor}
-        sheetName={sheetName}
-        joinMarkId={joinMarkId}
-        visibleTopHeight={sheetTop}
-        onClose={() => setSheetName(null)}
-      />
+      {sheetName !== null && (
+        <EditorSheet
+          editor={editor}
+          sheetName={sheetName}
+          joinMarkId={joinMarkId}
+          visibleTopHeight={sheetTop}
+          onClose={() => setSheetName(null)}
+        />
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Reel } from '../../reels/model';
 import { createStylesHook, radius, spacing } from '../../theme';
-import type { SheetName } from './sheets/EditorSheets';
+import type { SheetName } from './sheets/EditorSheet';
 import ToolButton from './ToolButton';
 
 const TOOLS = [

@@ -1,17 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import TagChip from '../../../components/TagChip';
-import Toggle from '../../../components/Toggle';
 import Touchable from '../../../components/Touchable';
 import VideoThumbnail from '../../../components/VideoThumbnail';
-import { setClipIncluded } from '../../../reels/edits';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
 import type { Clip } from '../../../reels/model';
 import { radius, spacing } from '../../../theme';
 import { formatOffset } from '../../../utils/formatOffset';
 import type { ClipActions } from '../useClipActions';
+import ClipToggle from './ClipToggle';
 import Trimmer from './Trimmer';
 import type { TimeRange } from './trimRanges';
 
@@ -37,11 +37,7 @@ export default function ClipCard({
   onHeightChange,
 }: ClipCardProps): ReactElement {
   const { t } = useTranslation();
-  // Tied to the clip, so that it shows until the edit arrives and never on a recycled card.
-  const [drag, setDrag] = useState<{ clip: Clip; range: TimeRange } | null>(
-    null,
-  );
-  const range = drag?.clip === clip ? drag.range : clip;
+  const [range, showRange] = useOptimisticValue<TimeRange>(clip, clip);
   const video = actions.getVideo(clip);
   const label = actions.getClipLabel(clip);
   const rangeText = t('reelClips.clip.range', {
@@ -107,12 +103,10 @@ export default function ClipCard({
             </AppText>
           </View>
         </Touchable>
-        <Toggle
+        <ClipToggle
+          clip={clip}
           label={t('reelClips.clip.include', { clip: label })}
-          isOn={clip.included}
-          onChange={isOn =>
-            actions.editReel(reel => setClipIncluded(reel, clip, isOn))
-          }
+          editReel={actions.editReel}
         />
       </View>
       {isSelected && (
@@ -122,7 +116,7 @@ export default function ClipCard({
           video={video}
           isTrimmed={isTrimmed}
           range={range}
-          onRangeChange={draggedRange => setDrag({ clip, range: draggedRange })}
+          onRangeChange={showRange}
         />
       )}
     </Card>

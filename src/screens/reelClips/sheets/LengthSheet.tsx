@@ -8,7 +8,7 @@ import { TARGET_DURATIONS_SEC } from '../../../reels/model';
 import { spacing } from '../../../theme';
 import { formatDuration } from '../../../utils/formatOffset';
 import type { ClipEditor } from '../useClipEditor';
-import type { EditorSheetProps } from './EditorSheets';
+import type { EditorSheetProps } from './EditorSheet';
 import OptionTile from './OptionTile';
 import ToolSheet from './ToolSheet';
 

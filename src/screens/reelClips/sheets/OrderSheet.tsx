@@ -9,7 +9,7 @@ import { createStylesHook, MIN_TARGET_SIZE, spacing } from '../../../theme';
 import { usePreviewValue } from '../preview/usePreview';
 import ToolButton from '../ToolButton';
 import type { ClipEditor } from '../useClipEditor';
-import type { EditorSheetProps } from './EditorSheets';
+import type { EditorSheetProps } from './EditorSheet';
 import OrderStrip from './OrderStrip';
 import ToolSheet from './ToolSheet';
 

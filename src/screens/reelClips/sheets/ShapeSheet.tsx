@@ -10,7 +10,7 @@ import {
   type ScaleMode,
 } from '../../../reels/model';
 import { createStylesHook, spacing } from '../../../theme';
-import type { EditorSheetProps } from './EditorSheets';
+import type { EditorSheetProps } from './EditorSheet';
 import OptionTile from './OptionTile';
 import ToolSheet from './ToolSheet';
 

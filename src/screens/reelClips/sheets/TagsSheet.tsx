@@ -8,7 +8,7 @@ import { setTagIncluded } from '../../../reels/edits';
 import { spacing } from '../../../theme';
 import { countMarksByTag } from '../tagInclusion';
 import type { ClipEditor } from '../useClipEditor';
-import type { EditorSheetProps } from './EditorSheets';
+import type { EditorSheetProps } from './EditorSheet';
 import ToolSheet from './ToolSheet';
 
 export default function TagsSheet({

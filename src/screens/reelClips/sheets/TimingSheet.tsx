@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import ClipWindowSteppers from '../../../components/ClipWindowSteppers';
 import { setReelFields } from '../../../reels/edits';
-import type { EditorSheetProps } from './EditorSheets';
+import type { EditorSheetProps } from './EditorSheet';
 import ToolSheet from './ToolSheet';
 
 export default function TimingSheet({

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sheet from '../../../components/Sheet';
-import type { EditorSheetProps } from './EditorSheets';
+import type { EditorSheetProps } from './EditorSheet';
 import TitleAction from './TitleAction';
 
 interface ToolSheetProps extends Omit<EditorSheetProps, 'editor'> {
@@ -15,6 +15,7 @@ export default function ToolSheet(props: ToolSheetProps): ReactElement {
   return (
     <Sheet
       {...props}
+      isOpen
       titleAction={
         <TitleAction label={t('common.done')} onPress={props.onClose} />
       }

@@ -12,7 +12,7 @@ import {
   type TransitionId,
 } from '../../../reels/model';
 import { spacing } from '../../../theme';
-import type { EditorSheetProps } from './EditorSheets';
+import type { EditorSheetProps } from './EditorSheet';
 import { playJoin } from './joinPlayback';
 import TitleAction from './TitleAction';
 import { computeOptionWidth } from './transitionGrid';
@@ -65,6 +65,7 @@ export default function TransitionSheet({
       />
       <Sheet
         {...sheetProps}
+        isOpen
         title={t('reelClips.transition.title')}
         titleAction={
           <TitleAction
