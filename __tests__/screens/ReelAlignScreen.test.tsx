@@ -123,6 +123,25 @@ it('switches to another candidate with one tap', async () => {
   ).toBeOnTheScreen();
 });
 
+it('lists the candidates with AM and PM on a device with a 12-hour clock', async () => {
+  const services = await openAlignStep({
+    bytes: buildMp4({ creationTime: getTimestampAt(110_000) }),
+  });
+  services.clock.is24HourFormat = false;
+  await pressButton('Try another start time');
+  expect(
+    await screen.findByRole('radio', { name: /time as the end/ }),
+  ).toHaveTextContent(/:\d\d [AP]M/);
+});
+
+it('shows the stored correction again after a failed nudge', async () => {
+  const services = await openAlignStep({});
+  services.keyValueStore.failNextCall('setMany');
+  await pressButton('Move marks 1 s later');
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(await screen.findByLabelText('Correction 0.0 s')).toBeOnTheScreen();
+});
+
 it('applies a failed nudge once after Retry', async () => {
   const services = await openAlignStep({});
   services.keyValueStore.failNextCall('setMany');

@@ -3,9 +3,9 @@ import { Linking, Platform } from 'react-native';
 import { createReelRenderer } from '../reels/createReelRenderer';
 import type { Services } from '../services/Services';
 import { createDatabase } from '../storage/Database';
-import { systemClock } from '../utils/Clock';
 import { uuidGenerator } from '../utils/IdGenerator';
 import { createNativeKeepAwake } from './createNativeKeepAwake';
+import { nativeClock } from './nativeClock';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeShareSheet } from './nativeShareSheet';
@@ -29,7 +29,7 @@ export function createNativeServices(): Services {
     haptics: nativeHaptics,
     keepAwake: createNativeKeepAwake(),
     systemSettings: { openSettings: () => Linking.openSettings() },
-    clock: systemClock,
+    clock: nativeClock,
     idGenerator: uuidGenerator,
     BlurLayer: selectBlurLayer(Platform),
   };

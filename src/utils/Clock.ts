@@ -5,7 +5,7 @@ export interface Clock {
   getMonotonicTimeMs(): number;
   /** Offset of the device's time zone at `timeMs`, positive east of UTC. */
   getUtcOffsetMinutes(timeMs: number): number;
-  /** Whether the device's locale writes 13:00 rather than 1:00 PM. */
+  /** Whether the device writes 13:00 rather than 1:00 PM. */
   readonly is24HourFormat: boolean;
 }
 

@@ -80,6 +80,7 @@ export const reelAlign = {
     headerEndUtc: 'File’s time as the end',
     headerEndLocal: 'File’s time as the end, local clock',
     photoLibrary: 'Photo library date',
-    timePattern: 'd MMM yyyy, HH:mm:ss',
+    time24HourPattern: 'd MMM yyyy, HH:mm:ss',
+    time12HourPattern: 'd MMM yyyy, h:mm:ss a',
   },
 } as const;

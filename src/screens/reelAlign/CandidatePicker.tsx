@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
+import { useServices } from '../../context/ServicesContext';
 import type { ReelSource } from '../../reels/clipWindows';
 import { radius, spacing } from '../../theme';
 import { listDistinctCandidates } from '../../videos/corrections';
@@ -26,6 +27,7 @@ export default function CandidatePicker({
   onChoose,
 }: CandidatePickerProps): ReactElement | null {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const candidates = listDistinctCandidates(video);
   if (candidates.every(({ source }) => source === video.startTimeSource)) {
@@ -80,7 +82,11 @@ export default function CandidatePicker({
                   <AppText variant="label" isTabular>
                     {format(
                       Date.parse(startTime),
-                      t('reelAlign.candidates.timePattern'),
+                      t(
+                        clock.is24HourFormat
+                          ? 'reelAlign.candidates.time24HourPattern'
+                          : 'reelAlign.candidates.time12HourPattern',
+                      ),
                     )}
                   </AppText>
                   <AppText variant="caption" color="onSurfaceVariant">
