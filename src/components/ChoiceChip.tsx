@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { createStylesHook, MIN_TARGET_SIZE, radius } from '../theme';
+import { StyleSheet } from 'react-native';
+import { createStylesHook } from '../theme';
 import AppText from './AppText';
 import ColorDot from './ColorDot';
 import Icon, { type IconName } from './Icon';
-import Touchable from './Touchable';
+import PillButton from './PillButton';
 
 interface ChoiceChipProps {
   label: string;
@@ -16,7 +16,6 @@ interface ChoiceChipProps {
   accessibilityLabel?: string;
 }
 
-/** A 36 dp pill inside a 48 dp target. */
 export default function ChoiceChip({
   label,
   onPress,
@@ -29,46 +28,32 @@ export default function ChoiceChip({
   const styles = useStyles();
   const contentColor = isSelected ? 'onPrimaryContainer' : 'onSurface';
   return (
-    <Touchable
+    <PillButton
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={styles.target}
+      pillStyle={[styles.chip, isSelected && styles.selectedChip]}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {colorHex !== undefined && <ColorDot colorHex={colorHex} />}
-        {icon && <Icon name={icon} size={16} color="primary" />}
-        <AppText
-          variant="labelSmall"
-          color={contentColor}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-      </View>
-    </Touchable>
+      {colorHex !== undefined && <ColorDot colorHex={colorHex} />}
+      {icon && <Icon name={icon} size={16} color="primary" />}
+      <AppText
+        variant="labelSmall"
+        color={contentColor}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </PillButton>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    target: {
-      minHeight: MIN_TARGET_SIZE,
-      minWidth: MIN_TARGET_SIZE,
-      maxWidth: '100%',
-      justifyContent: 'center',
-      borderRadius: radius.pill,
-    },
+    target: { maxWidth: '100%' },
     chip: {
-      minHeight: 36,
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 6,
-      paddingHorizontal: 12,
-      borderRadius: radius.pill,
       borderWidth: 1.5,
       borderColor: 'transparent',
       backgroundColor: colors.surfaceVariant,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { createStylesHook, MIN_TARGET_SIZE, radius, spacing } from '../theme';
+import { StyleSheet } from 'react-native';
+import { createStylesHook, spacing } from '../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
-import Touchable from './Touchable';
+import PillButton from './PillButton';
 
 /** Both of a player's pills must fit its width. */
 const MAX_FONT_SCALE = 1.2;
@@ -26,45 +26,28 @@ export default function PlayerPill({
 }: PlayerPillProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
+    <PillButton
       aria-label={label}
       onPress={onPress}
       style={[styles.target, { [corner]: spacing.sm }]}
+      pillStyle={styles.pill}
     >
-      <View style={styles.pill}>
-        {icon && <Icon name={icon} size={16} color="onVideo" />}
-        <AppText
-          variant="labelSmall"
-          color="onVideo"
-          isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {text}
-        </AppText>
-      </View>
-    </Touchable>
+      {icon && <Icon name={icon} size={16} color="onVideo" />}
+      <AppText
+        variant="labelSmall"
+        color="onVideo"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {text}
+      </AppText>
+    </PillButton>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    target: {
-      position: 'absolute',
-      bottom: 0,
-      minWidth: MIN_TARGET_SIZE,
-      minHeight: MIN_TARGET_SIZE,
-      justifyContent: 'center',
-      borderRadius: radius.chip,
-    },
-    pill: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 6,
-      paddingHorizontal: 12,
-      paddingVertical: 7,
-      borderRadius: radius.pill,
-      backgroundColor: colors.videoOverlay,
-    },
+    target: { position: 'absolute', bottom: 0 },
+    pill: { minHeight: 32, backgroundColor: colors.videoOverlay },
   }),
 );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
-import Touchable from '../../components/Touchable';
-import { createStylesHook, MIN_TARGET_SIZE, radius } from '../../theme';
+import PillButton from '../../components/PillButton';
+import { createStylesHook } from '../../theme';
 
 interface HeaderButtonProps {
   label: string;
@@ -10,37 +10,29 @@ interface HeaderButtonProps {
   onPress: () => void;
 }
 
-/** A primary button that fits the header: a 36 dp pill inside a 48 dp target. */
+/** A primary button that fits the header. */
 export default function HeaderButton({
   label,
   ...touchableProps
 }: HeaderButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} {...touchableProps} style={styles.target}>
-      <View style={styles.pill}>
-        <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={1.5}>
-          {label}
-        </AppText>
-      </View>
-    </Touchable>
+    <PillButton
+      aria-label={label}
+      {...touchableProps}
+      style={styles.target}
+      pillStyle={styles.pill}
+    >
+      <AppText variant="label" color="onPrimary" maxFontSizeMultiplier={1.5}>
+        {label}
+      </AppText>
+    </PillButton>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    target: {
-      minHeight: MIN_TARGET_SIZE,
-      justifyContent: 'center',
-      marginRight: 12,
-      borderRadius: radius.pill,
-    },
-    pill: {
-      minHeight: 36,
-      justifyContent: 'center',
-      paddingHorizontal: 14,
-      borderRadius: radius.pill,
-      backgroundColor: colors.primary,
-    },
+    target: { marginRight: 12 },
+    pill: { paddingHorizontal: 14, backgroundColor: colors.primary },
   }),
 );
