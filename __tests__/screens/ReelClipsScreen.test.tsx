@@ -152,6 +152,19 @@ describe('trimming', () => {
 });
 
 describe('the reel', () => {
+  it('shows the duration that plays when clips are not whole frames', async () => {
+    // The clips total 23 s, and lose a frame when each is rounded down.
+    const marks = createMarksAt(20, 50, 80);
+    const [firstId = '', secondId = ''] = marks.map(mark => mark.id);
+    const markEdits = {
+      [firstId]: { outOffsetMs: 3010 },
+      [secondId]: { outOffsetMs: 2990 },
+    };
+    await openClipsStep({ marks, reel: { markEdits } });
+    await expectText('0:00 / 0:22');
+    await expectText('3 clips · 0:22');
+  });
+
   it('applies a transition to all joins', async () => {
     await openClipsStep();
     await pressButton(/^Transition after Goal/);

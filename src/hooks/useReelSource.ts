@@ -4,6 +4,7 @@ import { selectReelVideos } from '../operations/reelDrafts';
 import { buildRenderPlan } from '../reels/buildRenderPlan';
 import type { ReelSource } from '../reels/clipWindows';
 import { deriveClips, type DerivedClips } from '../reels/deriveClips';
+import { getPlanDurationMs } from '../reels/planQueries';
 import type { RenderPlan } from '../reels/RenderPlan';
 import { useMarks } from './useMarks';
 import { usePauseWhileCovered } from './usePauseWhileCovered';
@@ -69,6 +70,7 @@ export function useReelSource(reelId: string): ReelSourceResult {
 export interface ReelClips extends DerivedClips {
   /** The plan of the single reel, for the live preview. Null when no clip is included. */
   plan: RenderPlan | null;
+  durationMs: number;
 }
 
 export function useReelClips(source: ReelSource): ReelClips {
@@ -83,6 +85,6 @@ export function useReelClips(source: ReelSource): ReelClips {
           getSourceUri: assetUri => videoLibrary.getPlaybackUri(assetUri),
         })
       : null;
-    return { ...derived, plan };
+    return { ...derived, plan, durationMs: plan ? getPlanDurationMs(plan) : 0 };
   }, [source, videoLibrary]);
 }

@@ -3,7 +3,7 @@ import { createFileName } from '../exports/fileNames';
 import { i18n } from '../i18n';
 import { clamp } from '../utils/clamp';
 import { buildRenderPlan } from './buildRenderPlan';
-import { computeReelDurationMs, getClipVideo } from './clipQueries';
+import { getClipVideo } from './clipQueries';
 import type { ReelSource } from './clipWindows';
 import { deriveClips, deriveClipsByTag } from './deriveClips';
 import {
@@ -13,6 +13,7 @@ import {
   type ReelOutput,
 } from './model';
 import { estimateSizeBytes } from './outputFormat';
+import { getPlanDurationMs } from './planQueries';
 import type { RenderPlan } from './RenderPlan';
 
 /** One file that exporting the reel would write. */
@@ -52,7 +53,7 @@ export function listExportFiles(
       tagId: mode === 'single' ? null : firstClip.tagId,
       clips,
       clipCount: clips.length,
-      durationMs: computeReelDurationMs(clips),
+      durationMs: getPlanDurationMs(plan),
       plan,
       sizeBytes: estimateSizeBytes(plan),
       poster: {

@@ -93,6 +93,11 @@ export function convertFramesToMs(
   return (frameCount * 1000) / frameRate;
 }
 
+/** Each clip is rounded down to whole frames, so a long reel is shorter than the sum of its clips. */
+export function getPlanDurationMs(plan: RenderPlan): number {
+  return Math.floor(convertFramesToMs(plan.frameCount, plan.frameRate));
+}
+
 /** Returns the position in its source that `clip` shows at the output `frame`. */
 export function getSourcePositionMs(
   clip: PlanClip,

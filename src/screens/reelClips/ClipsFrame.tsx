@@ -9,7 +9,6 @@ import {
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import WizardFrame from '../../components/WizardFrame';
-import { computeReelDurationMs } from '../../reels/clipQueries';
 import { setReelStep } from '../../reels/edits';
 import { formatDuration } from '../../utils/formatOffset';
 import HeaderButton from './HeaderButton';
@@ -27,7 +26,7 @@ interface ClipsFrameProps {
 
 /** The header and footer of step 4. On a short screen Continue is in the header. */
 export default function ClipsFrame({
-  editor: { reel, clips, includedClips, excessClipCount, editReel },
+  editor: { reel, includedClips, durationMs, excessClipCount, editReel },
   canContinue,
   children,
 }: ClipsFrameProps): ReactElement {
@@ -85,7 +84,7 @@ export default function ClipsFrame({
           >
             {t(isShort ? 'reelClips.stackedTotal' : 'reelClips.total', {
               clips: t('common.clipCount', { count: includedClips.length }),
-              duration: formatDuration(computeReelDurationMs(clips)),
+              duration: formatDuration(durationMs),
             })}
           </AppText>
           {isShort && <HeaderButton {...continueProps} />}

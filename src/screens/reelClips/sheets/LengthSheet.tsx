@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Notice from '../../../components/Notice';
-import { computeReelDurationMs } from '../../../reels/clipQueries';
 import { setTargetDuration } from '../../../reels/edits';
 import { TARGET_DURATIONS_SEC } from '../../../reels/model';
 import { spacing } from '../../../theme';
@@ -40,7 +39,7 @@ function LengthStatus({ editor }: { editor: ClipEditor }): ReactElement {
   const { t } = useTranslation();
   const { excessClipCount: count, editReel } = editor;
   const seconds = editor.reel.targetDurationSec;
-  const duration = formatDuration(computeReelDurationMs(editor.clips));
+  const duration = formatDuration(editor.durationMs);
   const current = t('reelClips.length.current', { duration });
   if (seconds === null) {
     return (
