@@ -21,7 +21,7 @@ export function listVideoSpans({ videos, session }: ExportSource): VideoSpan[] {
 }
 
 /** Without an origin video, the span is the session and any marks that arrived after its end. */
-export function resolveOriginVideo({
+export function getOriginSpan({
   originVideo,
   session,
   marks,

@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 import { CodedError } from '../utils/CodedError';
-import { listVideoSpans, resolveOriginVideo } from './clipSource';
+import { listVideoSpans, getOriginSpan } from './clipSource';
 import type { ExportSource, UnavailableReason } from './ExportSource';
 import { formatFcpxml } from './fcpxml';
 import { createFileName } from './fileNames';
@@ -103,9 +103,7 @@ export function getFormatStatus(
     return { unavailableReason: null, omittedMarkCount: 0 };
   }
   const spans =
-    timeBase === 'origin'
-      ? [resolveOriginVideo(source)]
-      : listVideoSpans(source);
+    timeBase === 'origin' ? [getOriginSpan(source)] : listVideoSpans(source);
   const markCount = countCoveredMarks(source, spans);
   const omittedMarkCount = source.marks.length - markCount;
   if (spans.length === 0) {

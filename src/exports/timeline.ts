@@ -4,7 +4,7 @@ import type { ClipMark } from '../reels/model';
 import type { Tag } from '../tags/model';
 import { sortVideosByStart } from '../videos/arrangeVideos';
 import type { VideoRef } from '../videos/model';
-import { computeExportWindows, resolveOriginVideo } from './clipSource';
+import { computeExportWindows, getOriginSpan } from './clipSource';
 import { joinMarksWithTags, type ExportSource } from './ExportSource';
 import { convertToSingleLine } from './text';
 
@@ -36,7 +36,7 @@ export function createMarkResolver(
 
 /** Positions the marks relative to `source.originVideo`, or else to the session start. */
 export function createTimeline(source: ExportSource): Timeline {
-  const span = resolveOriginVideo(source);
+  const span = getOriginSpan(source);
   const windows = computeExportWindows(source, [span]);
   return {
     durationMs: span.durationMs,

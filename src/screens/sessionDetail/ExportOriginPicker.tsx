@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import ChoiceChip from '../../components/ChoiceChip';
 import Notice from '../../components/Notice';
-import { resolveOriginVideo } from '../../exports/clipSource';
+import { getOriginSpan } from '../../exports/clipSource';
 import type { ExportSource } from '../../exports/ExportSource';
 import { countCoveredMarks } from '../../exports/timeline';
 import { spacing } from '../../theme';
@@ -24,8 +24,7 @@ export default function ExportOriginPicker({
   const { videos, originVideo } = source;
   const omittedMarkCount = useMemo(
     () =>
-      source.marks.length -
-      countCoveredMarks(source, [resolveOriginVideo(source)]),
+      source.marks.length - countCoveredMarks(source, [getOriginSpan(source)]),
     [source],
   );
 
