@@ -55,6 +55,8 @@ export default function ReelAlignScreen({
   }
   return (
     <AlignStep
+      // The first watch marks to arrive start the check again, from one of them.
+      key={String(marks.some(({ origin }) => origin === 'watch'))}
       source={result.source}
       videos={videos}
       uncheckedVideos={uncheckedVideos}

@@ -26,6 +26,11 @@ export const reelClips = {
       message: 'Pick it again to go on. Your edits are kept.',
       action: 'Pick it again',
     },
+    unchecked: {
+      title: 'New marks have arrived',
+      message: 'Check that they line up with your video. Your edits are kept.',
+      action: 'Check alignment',
+    },
     nothingIncluded: {
       title: 'No clips are included',
       message: 'Turn on at least one clip to continue.',

@@ -6,7 +6,7 @@ import {
   type ReelSource,
 } from '../../reels/clipWindows';
 import type { Mark } from '../../sessions/model';
-import { computeVideoOffsetMs } from '../../videos/coverage';
+import { computeVideoOffsetMs, listCoveredMarks } from '../../videos/coverage';
 import type { VideoRef } from '../../videos/model';
 
 export interface SelectedMark {
@@ -16,23 +16,36 @@ export interface SelectedMark {
   clipWindow: ClipWindow | undefined;
 }
 
-/** The mark that is being checked, by default the video's first. The player follows its position. */
+/** Prefers a watch mark, because one made while watching the video looks right under any alignment. */
+function findDefaultMark(
+  { session, marks }: ReelSource,
+  video: VideoRef,
+): Mark | undefined {
+  const videoOffsetMs = computeVideoOffsetMs(video, session);
+  return (
+    listCoveredMarks(video, session, marks).find(
+      ({ origin }) => origin === 'watch',
+    ) ??
+    marks.find(({ offsetMs }) => offsetMs >= videoOffsetMs) ??
+    marks[0]
+  );
+}
+
+/** The mark that is being checked. The player follows its position. */
 export function useSelectedMark(
   source: ReelSource,
   video: VideoRef,
   controller: PlaybackController,
 ): [SelectedMark | null, selectMark: (markId: string | null) => void] {
-  const { session, marks } = source;
+  const { marks } = source;
   const [choice, setChoice] = useState<{
     videoId: string;
     markId: string | null;
   }>();
   const chosenMarkId = choice?.videoId === video.id ? choice.markId : null;
-  const videoOffsetMs = computeVideoOffsetMs(video, session);
   const mark =
     marks.find(({ id }) => id === chosenMarkId) ??
-    marks.find(({ offsetMs }) => offsetMs >= videoOffsetMs) ??
-    marks[0];
+    findDefaultMark(source, video);
   // Choosing the default now spares the first nudge a render of the whole step.
   if (choice?.videoId !== video.id) {
     setChoice({ videoId: video.id, markId: mark?.id ?? null });

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMissingVideoIds } from '../../hooks/useVideos';
 import { listClipVideos } from '../../reels/clipQueries';
+import { listUncheckedVideos } from '../../videos/coverage';
 import type { Problem } from './ProblemView';
 import { includeAllMarks } from './tagInclusion';
 import type { ClipEditor } from './useClipEditor';
@@ -10,7 +11,7 @@ import type { ClipEditor } from './useClipEditor';
 export function useEditorProblem(editor: ClipEditor): Problem | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { reel, marks, clips, includedClips, videos } = editor;
+  const { reel, session, marks, clips, includedClips, videos } = editor;
   const missingVideoIds = useMissingVideoIds(videos);
   const missingVideo = listClipVideos(includedClips, videos).find(video =>
     missingVideoIds.includes(video.id),
@@ -20,7 +21,12 @@ export function useEditorProblem(editor: ClipEditor): Problem | null {
     navigation.dispatch(StackActions.popTo(route, { reelId: reel.id }));
 
   const describeProblem = (
-    name: 'videoMissing' | 'noMarks' | 'nothingCovered' | 'nothingIncluded',
+    name:
+      | 'videoMissing'
+      | 'unchecked'
+      | 'noMarks'
+      | 'nothingCovered'
+      | 'nothingIncluded',
     onPress: () => void,
   ): Problem => ({
     title: t(`reelClips.problems.${name}.title`, {
@@ -38,6 +44,9 @@ export function useEditorProblem(editor: ClipEditor): Problem | null {
       marks.length === 0 ? 'noMarks' : 'nothingCovered',
       returnTo('ReelAlign'),
     );
+  }
+  if (listUncheckedVideos(videos, session, marks).length > 0) {
+    return describeProblem('unchecked', returnTo('ReelAlign'));
   }
   if (includedClips.length === 0) {
     return describeProblem('nothingIncluded', () =>

@@ -1,15 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import WizardFrame from '../../components/WizardFrame';
 import { useReelEditor } from '../../hooks/useReelEditor';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelFields } from '../../reels/edits';
 import { listExportFiles } from '../../reels/exportFiles';
 import { spacing } from '../../theme';
+import { listUncheckedVideos } from '../../videos/coverage';
+import ExportBlocked from './ExportBlocked';
 import ExportLayout from './ExportLayout';
 import { formatFileSize } from './exportText';
 import FileRow from './FileRow';
@@ -30,8 +29,8 @@ export default function ExportOptions({
   reelExport,
 }: ExportOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { id: reelId, exportMode: selectedMode } = source.reel;
+  const { reel, session, marks, videos } = source;
+  const { id: reelId, exportMode: selectedMode } = reel;
   const { editReel } = useReelEditor(reelId);
   const filesByMode = useMemo(
     () => ({
@@ -43,24 +42,11 @@ export default function ExportOptions({
   const files = filesByMode[selectedMode];
   const [firstFile] = files;
 
+  if (listUncheckedVideos(videos, session, marks).length > 0) {
+    return <ExportBlocked reelId={reelId} reason="unchecked" />;
+  }
   if (firstFile === undefined) {
-    return (
-      <WizardFrame step={5}>
-        <EmptyState
-          icon="film"
-          title={t('reelExport.empty.title')}
-          message={t('reelExport.empty.message')}
-        >
-          <Button
-            label={t('reelExport.empty.action')}
-            variant="tonal"
-            onPress={() =>
-              navigation.dispatch(StackActions.popTo('ReelClips', { reelId }))
-            }
-          />
-        </EmptyState>
-      </WizardFrame>
-    );
+    return <ExportBlocked reelId={reelId} reason="empty" />;
   }
 
   return (
@@ -92,7 +78,7 @@ export default function ExportOptions({
             files={filesByMode[exportMode]}
             isSelected={exportMode === selectedMode}
             onSelect={() =>
-              editReel(reel => setReelFields(reel, { exportMode }))
+              editReel(draft => setReelFields(draft, { exportMode }))
             }
           />
         ))}

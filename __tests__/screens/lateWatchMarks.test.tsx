@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+import { ingestWatchMessages } from '../../src/operations/ingestWatchMessages';
+import { updateReelVideos } from '../../src/operations/videoOperations';
+import { expectText, pressButton } from '../../test/controls';
+import type { TestServices } from '../../test/createTestServices';
+import { createMarkFixture } from '../../test/fixtures/records';
+import { createMarkMessage } from '../../test/fixtures/watchMessages';
+import { openClipsStep } from '../../test/reelWizard';
+
+jest.mock('react-native-video', () =>
+  jest.requireActual<object>('../../test/fakes/FakeVideo'),
+);
+
+/** Opens step 4 of a reel whose only mark, at 10 s, was made while watching its video. */
+async function openReelMarkedOnVideo(): Promise<TestServices> {
+  const services = await openClipsStep({
+    marks: [createMarkFixture({ offsetMs: 10_000, origin: 'phone' })],
+  });
+  await act(() =>
+    updateReelVideos(services, 'reel-1', ({ videos }) =>
+      videos.map(video => ({
+        ...video,
+        alignmentState: 'confirmed',
+        isAlignmentAssumed: true,
+      })),
+    ),
+  );
+  return services;
+}
+
+async function syncWatchMark(services: TestServices): Promise<void> {
+  await act(() => ingestWatchMessages(services, [createMarkMessage(50_000)]));
+  await expectText('New marks have arrived');
+}
+
+it('disables Continue in step 4', async () => {
+  await syncWatchMark(await openReelMarkedOnVideo());
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+it('removes Export from step 5', async () => {
+  const services = await openReelMarkedOnVideo();
+  await pressButton('Continue');
+  await screen.findByRole('button', { name: 'Export' });
+  await syncWatchMark(services);
+  expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+});
+
+it('checks the alignment on the watch mark, not the one made on the video', async () => {
+  await syncWatchMark(await openReelMarkedOnVideo());
+  await pressButton('Check alignment');
+  await expectText('2 of 2 · 00:45.0–00:53.0');
+});
