@@ -45,6 +45,24 @@ test('a sheet that gets shorter keeps its focused field in view', async ({
   await expect(preview.getButton('Save')).toBeInViewport({ ratio: 1 });
 });
 
+test('Enter saves all of a text that was typed quickly', async ({
+  page,
+  preview,
+}) => {
+  await preview.loadSampleData();
+  await preview.pressButton(/Sunday five-a-side/);
+  await preview.pressButton('Rename session');
+  await expect(
+    preview.phone.getByRole('textbox', { name: 'Name' }),
+  ).toBeFocused();
+  await page.keyboard.press('ControlOrMeta+A');
+  await page.keyboard.type('Biomechanics lecture 3\n');
+
+  await expect(
+    preview.phone.getByRole('heading', { name: 'Biomechanics lecture 3' }),
+  ).toBeVisible();
+});
+
 test.describe('a sheet that is taller than the screen', () => {
   test.beforeEach(async ({ page, preview }) => {
     await page.goto('/?size=360x640');

@@ -28,14 +28,15 @@ export default function TextEditSheet({
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const save = useMutation({ mutationFn: saveText });
-  const handleSave = () => save.mutate(text, { onSuccess: onClose });
+  const handleSave = (newText: string) =>
+    save.mutate(newText, { onSuccess: onClose });
   return (
     <ConfirmSheet
       isOpen
       onClose={onClose}
       title={title}
       confirmLabel={t('common.save')}
-      onConfirm={handleSave}
+      onConfirm={() => handleSave(text)}
       isBusy={save.isPending}
       hasWriteFailed={save.isError}
       isDismissible={text === initialText}
@@ -48,7 +49,10 @@ export default function TextEditSheet({
         autoFocus
         selectTextOnFocus={!isMultiline}
         returnKeyType={isMultiline ? 'default' : 'done'}
-        onSubmitEditing={isMultiline ? undefined : handleSave}
+        // The sheet's portal delivers this handler late, so `text` can lack the last characters.
+        onSubmitEditing={
+          isMultiline ? undefined : event => handleSave(event.nativeEvent.text)
+        }
       />
     </ConfirmSheet>
   );
