@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { listReels } from '../../src/reels/store';
-import { pressButton } from '../../test/controls';
-import { getTimestampAt } from '../../test/fixtures/records';
+import { expectText, pressButton } from '../../test/controls';
+import { createMarkFixture, getTimestampAt } from '../../test/fixtures/records';
 import { openAlignStep, openVideoStep } from '../../test/reelWizard';
+import { seedSession } from '../../test/seedSession';
 
 it('shows how many marks the picked videos cover', async () => {
   const { videoLibrary } = await openVideoStep();
@@ -11,6 +12,54 @@ it('shows how many marks the picked videos cover', async () => {
   expect(
     await screen.findByText('1 of 2 marks are on video'),
   ).toBeOnTheScreen();
+});
+
+it('says that aligning a video without a start time may cover more marks', async () => {
+  const { videoLibrary } = await openVideoStep();
+  videoLibrary.queuePick({ startTime: null });
+  await pressButton('Choose videos');
+  await expectText('Aligning, in the next step, may add more.');
+});
+
+describe('with a second half an hour later', () => {
+  const SECOND_HALF_OFFSET_MS = 3_600_000;
+
+  async function pickSecondVideo(startOffsetMs: number): Promise<void> {
+    const services = await openVideoStep();
+    const mark = createMarkFixture({
+      id: 'second-half-mark',
+      sessionId: 'session-2',
+      offsetMs: 10_000,
+      timestamp: getTimestampAt(SECOND_HALF_OFFSET_MS + 10_000),
+    });
+    await act(() =>
+      seedSession(services, [mark], {
+        id: 'session-2',
+        name: 'Second half',
+        startedAt: getTimestampAt(SECOND_HALF_OFFSET_MS),
+        endedAt: getTimestampAt(SECOND_HALF_OFFSET_MS + 120_000),
+      }),
+    );
+    services.videoLibrary.queuePick(
+      {},
+      { fileName: 'second.mov', startTime: getTimestampAt(startOffsetMs) },
+    );
+    await pressButton('Choose videos');
+  }
+
+  it('merges the session that a video was filmed during', async () => {
+    await pickSecondVideo(SECOND_HALF_OFFSET_MS);
+    await expectText('second.mov seems to be from “Second half”');
+    await pressButton('Merge');
+    await pressButton('Merge sessions');
+    await expectText('3 of 3 marks are on video');
+  });
+
+  it('offers no merge for a video from neither session', async () => {
+    await pickSecondVideo(5 * SECOND_HALF_OFFSET_MS);
+    await expectText('Filmed at another time');
+    expect(screen.queryByRole('button', { name: 'Merge' })).toBeNull();
+  });
 });
 
 it('names a file that is not a video, and keeps the other pick', async () => {

@@ -73,6 +73,24 @@ test('step 2', async ({ preview, capture }) => {
   await capture('reelVideo-unreadable');
 });
 
+test('step 2 with a video of the other half', async ({ preview, capture }) => {
+  await openSessionStep(preview);
+  await preview.pressButton(/Cup final, first half/);
+  await preview.pressButton('Choose videos');
+  // The halves start 25.6 and 25 hours before "Sunday five-a-side".
+  await preview.pickFiles([
+    createCameraFile('C0001.MP4', -25.6 * 3600),
+    createCameraFile('C0002.MP4', -25 * 3600 + 60),
+  ]);
+  await preview.getButton('Merge').waitFor();
+  await capture('reelVideo-other-session');
+
+  await preview.pressButton('Merge');
+  await preview.pressButton('Merge sessions');
+  await preview.getVisibleText('of 14 marks').waitFor();
+  await capture('reelVideo-merged');
+});
+
 test('step 2 with a missing file', async ({ preview, capture }) => {
   await openVideoStep(preview);
   await preview.pressButton('Choose videos');

@@ -21,6 +21,11 @@ export const reelVideo = {
     '{{coveredCount, number}} of {{count, number}} mark is on video',
   coverage_other:
     '{{coveredCount, number}} of {{count, number}} marks are on video',
+  coverageHint: 'Aligning, in the next step, may add more.',
+  otherSession: {
+    title: '{{fileName}} seems to be from “{{name}}”',
+    message: 'Merge the two sessions to make one reel of both.',
+  },
   noMarks: 'No marks yet. Add them while you watch.',
   status: {
     automatic: 'Aligned automatically',

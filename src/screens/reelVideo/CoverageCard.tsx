@@ -15,6 +15,7 @@ interface CoverageCardProps {
   entry: SessionSummary;
   videos: VideoRef[];
   coveredCount: number;
+  hasUnconfirmedVideo: boolean;
 }
 
 /** The session's marks above the parts of it that the videos show. */
@@ -22,6 +23,7 @@ export default function CoverageCard({
   entry,
   videos,
   coveredCount,
+  hasUnconfirmedVideo,
 }: CoverageCardProps): ReactElement {
   const { t } = useTranslation();
   const { session, summary } = entry;
@@ -40,6 +42,11 @@ export default function CoverageCard({
                 count: summary.markCount,
               })}
         </AppText>
+        {hasUnconfirmedVideo && coveredCount < summary.markCount && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('reelVideo.coverageHint')}
+          </AppText>
+        )}
       </View>
       <View style={styles.timeline}>
         <TickStrip ticks={summary.ticks} durationMs={durationMs} />

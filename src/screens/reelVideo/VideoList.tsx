@@ -4,6 +4,7 @@ import { computeClipWindows, type ReelSource } from '../../reels/clipWindows';
 import { sortVideosByStart } from '../../videos/arrangeVideos';
 import { getAlignmentStatus } from '../../videos/coverage';
 import CoverageCard from './CoverageCard';
+import MergeSuggestion from './MergeSuggestion';
 import VideoCard from './VideoCard';
 
 interface VideoListProps {
@@ -30,9 +31,22 @@ export default function VideoList({
   if (!entry) {
     return null;
   }
+  const videoFromAnotherTime = videos.find(
+    video => getAlignmentStatus(video, session) === 'anotherTime',
+  );
+  const hasUnconfirmedVideo = videos.some(
+    video => video.alignmentState === 'unconfirmed',
+  );
   return (
     <>
-      <CoverageCard entry={entry} {...coverage} />
+      {videoFromAnotherTime && (
+        <MergeSuggestion sessionId={session.id} video={videoFromAnotherTime} />
+      )}
+      <CoverageCard
+        entry={entry}
+        hasUnconfirmedVideo={hasUnconfirmedVideo}
+        {...coverage}
+      />
       {sortVideosByStart(videos, session.startedAt).map(video => (
         <VideoCard
           key={video.id}
