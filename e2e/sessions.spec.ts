@@ -4,7 +4,7 @@ import {
   MIN_TAP_INTERVAL_MS,
 } from '../src/sessions/model';
 import { dragBy, holdByTouch, startHold } from './support/gestures';
-import { expect, test } from './support/preview';
+import { expect, test, type Preview } from './support/preview';
 import {
   pressWatchButton,
   selectSession,
@@ -31,15 +31,23 @@ test('a swipe reveals Delete, and Undo restores the session', async ({
   await expect(preview.getButton(TIMELINE_ROW_NAME)).toHaveCount(6);
 });
 
-test('a long press starts select mode, and two sessions merge', async ({
-  page,
-  preview,
-}) => {
+async function selectSecondHalfByLongPress(preview: Preview): Promise<void> {
   await preview.loadSampleData();
   await preview.pressButton('Sessions');
   await startHold(preview.getButton(/second half/));
+  await preview.getVisibleText('1 selected').waitFor();
+  await preview.phone.page().mouse.up();
+}
+
+test('the release of a long press keeps its session selected', async ({
+  preview,
+}) => {
+  await selectSecondHalfByLongPress(preview);
   await expect(preview.getVisibleText('1 selected')).toBeVisible();
-  await page.mouse.up();
+});
+
+test('two selected sessions merge', async ({ preview }) => {
+  await selectSecondHalfByLongPress(preview);
   await selectSession(preview, 'first half');
 
   await preview.pressButton('Merge');
@@ -48,13 +56,18 @@ test('a long press starts select mode, and two sessions merge', async ({
   await expect(preview.getButton(/Cup final/)).toHaveText([/first half.*14/]);
 });
 
-test('a full hold ends the session, and a click does not', async ({
+test('a click on Hold to end does not end the session', async ({
   page,
   preview,
 }) => {
   await startPhoneSession(preview);
   await preview.pressButton('Hold to end');
-  await page.waitForTimeout(2000);
+  await page.waitForTimeout(HOLD_TO_END_DURATION_MS + 500);
+  await expect(preview.getButton('Mark')).toBeVisible();
+});
+
+test('a full hold ends the session', async ({ page, preview }) => {
+  await startPhoneSession(preview);
   await preview.pressButton(/^Goal/);
 
   await startHold(preview.getButton('Hold to end'));

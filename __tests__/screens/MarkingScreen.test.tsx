@@ -194,6 +194,16 @@ describe('while recording', () => {
     ]);
   });
 
+  it('keeps recording after a complete hold that is cancelled', async () => {
+    await fireEvent(getButton('Hold to end'), 'pressIn');
+    await screen.findByText('Release to end', {}, { timeout: 5000 });
+    await fireEvent(getButton('Hold to end'), 'pressOut');
+    await screen.findByText('Hold to end');
+    expect(await readAllSessions(services)).toMatchObject([
+      { state: 'recording' },
+    ]);
+  });
+
   it("opens the session's detail after the screen reader's End action", async () => {
     await performAccessibilityAction(getButton('Hold to end'), 'end');
     await screen.findByRole('button', { name: 'Make a reel' });

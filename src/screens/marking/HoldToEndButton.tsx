@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, {
@@ -36,6 +36,7 @@ export default function HoldToEndButton({
   const styles = useStyles();
   const [phase, setPhase] = useState<HoldPhase>('idle');
   const isPressed = phase !== 'idle';
+  const wasHoldCompleteRef = useRef(false);
   const progress = useSharedValue(0);
 
   // Pressable's own long press gives up when the finger moves 10 dp, while the fill would go on.
@@ -65,9 +66,20 @@ export default function HoldToEndButton({
     transform: [{ scaleX: progress.get() }],
   }));
 
+  function handlePressIn(): void {
+    wasHoldCompleteRef.current = false;
+    setPhase('holding');
+  }
+
+  // A press also goes out when the finger slides off or the system takes the touch. Only onPress is a release.
   function handlePressOut(): void {
+    wasHoldCompleteRef.current = phase === 'complete';
     setPhase('idle');
-    if (phase === 'complete') {
+  }
+
+  function handlePress(): void {
+    if (wasHoldCompleteRef.current) {
+      wasHoldCompleteRef.current = false;
       onEnd?.();
     }
   }
@@ -80,8 +92,9 @@ export default function HoldToEndButton({
       accessibilityActions={[{ name: 'end', label: t('marking.end') }]}
       onAccessibilityAction={onEnd}
       disabled={onEnd === undefined}
-      onPressIn={() => setPhase('holding')}
+      onPressIn={handlePressIn}
       onPressOut={handlePressOut}
+      onPress={handlePress}
       style={[
         styles.button,
         phase === 'complete' && styles.complete,
