@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { listReels } from '../../src/reels/store';
 import { expectText, pressButton } from '../../test/controls';
+import type { FakeVideo } from '../../test/fakes/FakeVideoLibrary';
 import { createMarkFixture, getTimestampAt } from '../../test/fixtures/records';
 import { openAlignStep, openVideoStep } from '../../test/reelWizard';
 import { seedSession } from '../../test/seedSession';
@@ -24,7 +25,10 @@ it('says that aligning a video without a start time may cover more marks', async
 describe('with a second half an hour later', () => {
   const SECOND_HALF_OFFSET_MS = 3_600_000;
 
-  async function pickSecondVideo(startOffsetMs: number): Promise<void> {
+  async function pickSecondVideo(
+    startOffsetMs: number,
+    firstVideo: FakeVideo = {},
+  ): Promise<void> {
     const services = await openVideoStep();
     const mark = createMarkFixture({
       id: 'second-half-mark',
@@ -40,10 +44,10 @@ describe('with a second half an hour later', () => {
         endedAt: getTimestampAt(SECOND_HALF_OFFSET_MS + 120_000),
       }),
     );
-    services.videoLibrary.queuePick(
-      {},
-      { fileName: 'second.mov', startTime: getTimestampAt(startOffsetMs) },
-    );
+    services.videoLibrary.queuePick(firstVideo, {
+      fileName: 'second.mov',
+      startTime: getTimestampAt(startOffsetMs),
+    });
     await pressButton('Choose videos');
   }
 
@@ -53,6 +57,14 @@ describe('with a second half an hour later', () => {
     await pressButton('Merge');
     await pressButton('Merge sessions');
     await expectText('3 of 3 marks are on video');
+  });
+
+  it('offers the merge when an earlier video is from neither session', async () => {
+    await pickSecondVideo(SECOND_HALF_OFFSET_MS, {
+      fileName: 'warm-up.mov',
+      startTime: getTimestampAt(-SECOND_HALF_OFFSET_MS),
+    });
+    await expectText('second.mov seems to be from “Second half”');
   });
 
   it('offers no merge for a video from neither session', async () => {

@@ -3,33 +3,46 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { usePauseWhileCovered } from '../../hooks/usePauseWhileCovered';
 import { useSessions } from '../../hooks/useSessions';
+import type { Session } from '../../sessions/model';
+import type { SessionSummary } from '../../sessions/store';
 import { getAlignmentStatus } from '../../videos/coverage';
 import type { VideoRef } from '../../videos/model';
 import MergeSheet from '../sessions/MergeSheet';
 
 interface MergeSuggestionProps {
   sessionId: string;
-  /** A video whose time is outside the session. */
-  video: VideoRef;
+  /** The videos whose time is outside the session. */
+  videos: VideoRef[];
 }
 
-/** Offers to merge the session during which `video` was filmed, such as the other half of a match. */
+function findSessionOfVideo(
+  entries: SessionSummary[],
+  videos: VideoRef[],
+): { session: Session; video: VideoRef } | undefined {
+  for (const { session, summary } of entries) {
+    const video = videos.find(
+      other => getAlignmentStatus(other, session) !== 'anotherTime',
+    );
+    if (video && session.state === 'ended' && summary.markCount > 0) {
+      return { session, video };
+    }
+  }
+  return undefined;
+}
+
+/** Offers to merge the session during which one of `videos` was filmed, such as the other half of a match. */
 export default function MergeSuggestion({
   sessionId,
-  video,
+  videos,
 }: MergeSuggestionProps): ReactElement | null {
   const { t } = useTranslation();
   const [isMergeSheetOpen, setIsMergeSheetOpen] = useState(false);
   const sessionsQuery = useSessions(usePauseWhileCovered());
-  const otherSession = sessionsQuery.data?.find(
-    ({ session, summary }) =>
-      session.state === 'ended' &&
-      summary.markCount > 0 &&
-      getAlignmentStatus(video, session) !== 'anotherTime',
-  )?.session;
-  if (otherSession === undefined) {
+  const match = findSessionOfVideo(sessionsQuery.data ?? [], videos);
+  if (match === undefined) {
     return null;
   }
+  const { video, session: otherSession } = match;
   const closeMergeSheet = () => setIsMergeSheetOpen(false);
   return (
     <>

@@ -31,7 +31,7 @@ export default function VideoList({
   if (!entry) {
     return null;
   }
-  const videoFromAnotherTime = videos.find(
+  const videosFromAnotherTime = videos.filter(
     video => getAlignmentStatus(video, session) === 'anotherTime',
   );
   const hasUnconfirmedVideo = videos.some(
@@ -39,8 +39,11 @@ export default function VideoList({
   );
   return (
     <>
-      {videoFromAnotherTime && (
-        <MergeSuggestion sessionId={session.id} video={videoFromAnotherTime} />
+      {videosFromAnotherTime.length > 0 && (
+        <MergeSuggestion
+          sessionId={session.id}
+          videos={videosFromAnotherTime}
+        />
       )}
       <CoverageCard
         entry={entry}
