@@ -39,7 +39,7 @@ test('scrubbing to a mark corrects a wrong camera clock', async ({
 
   await dragBy(getSlider(preview, 'Filmstrip'), -7 * PIXELS_PER_SECOND);
   await expectPlayerTime(preview, 20);
-  await preview.pressButton('This frame is the mark');
+  await preview.pressButton('Use this frame');
 
   await expect(preview.getVisibleText('Alignment confirmed')).toBeVisible();
   await preview.pressButton('Next mark');

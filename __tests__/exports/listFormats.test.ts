@@ -142,6 +142,11 @@ describe('formatJson', () => {
     });
   });
 
+  it('omits the id of the video that a mark was made on', () => {
+    const source = createSource(createMarkFixture({ videoRefId: 'video-1' }));
+    expect(formatJson(source)).not.toContain('videoRefId');
+  });
+
   it('writes each mark on its own line', () => {
     const source = createSource(
       createGoalMark(0, SPECIAL_NOTE),

@@ -29,7 +29,7 @@ it('says where the proposal came from and how many marks it covers', async () =>
 
 it('holds Continue until a video without a start time is aligned', async () => {
   await openAlignStep({ startTime: null });
-  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   await pressButton('This frame is the mark');
   await screen.findByText('Alignment confirmed');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
@@ -46,7 +46,7 @@ it('aligns a video from another time to a mark that it does not cover', async ()
 it('corrects every chapter of a camera with one scrub', async () => {
   const services = await openAlignStep(...chapters);
   await scrubForward(1500);
-  await pressButton('This frame is the mark');
+  await pressButton('Use this frame');
   expect(await readAlignOffsetsMs(services)).toEqual([1500, 1500]);
 });
 
@@ -101,6 +101,14 @@ it('does not offer to confirm a frame other than the mark', async () => {
   expect(screen.queryByText('Looks right, continue')).toBeNull();
   await pressButton('Back to mark');
   expect(screen.getByText('Looks right, continue')).toBeOnTheScreen();
+});
+
+it('offers one button to align to a frame', async () => {
+  await openAlignStep(...chapters);
+  await scrubForward(500);
+  expect(screen.getAllByRole('button', { name: /this frame/i })).toHaveLength(
+    1,
+  );
 });
 
 it('does not offer to confirm a mark that is outside the video', async () => {

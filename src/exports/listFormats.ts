@@ -38,6 +38,8 @@ export function formatJson(source: ExportSource): string {
   const markTexts = joinMarksWithTags(source).map(({ mark, tag }, index) => {
     const json = JSON.stringify({
       ...mark,
+      // The file holds no videos for this id to refer to.
+      videoRefId: undefined,
       tagName: tag?.name ?? null,
       tagColorHex: tag?.colorHex ?? null,
     });

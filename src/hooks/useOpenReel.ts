@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isReelEditable } from '../reels/edits';
 import type { Reel } from '../reels/model';
 
 const STEP_ROUTES = [
@@ -17,10 +18,9 @@ export function useOpenReel(): (
 ) => void {
   const navigation = useNavigation();
   return reel => {
-    const isEditable = reel.state === 'draft' || reel.state === 'failed';
     const lastStep = Math.max(reel.step, 2);
     STEP_ROUTES.filter(({ step }) =>
-      isEditable ? step <= lastStep : step === 5,
+      isReelEditable(reel) ? step <= lastStep : step === 5,
     ).forEach(({ route }) => navigation.navigate(route, { reelId: reel.id }));
   };
 }

@@ -72,7 +72,13 @@ export function useVideoMarker(
     if (tapMs - lastAcceptedTapMsRef.current >= MIN_TAP_INTERVAL_MS) {
       lastAcceptedTapMsRef.current = tapMs;
       const offsetMs = computeVideoOffsetMs(video, session) + positionMs;
-      storeDraft({ sessionId: session.id, offsetMs, tagId, note: '' });
+      storeDraft({
+        sessionId: session.id,
+        offsetMs,
+        tagId,
+        note: '',
+        videoRefId: video.id,
+      });
     }
   }
 

@@ -2,17 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import {
+  correctVideos,
+  storeCorrection,
+  type CorrectionRequest,
+} from '../operations/correctAlignment';
+import {
   isAssetMissing,
   prepareVideoMarking,
   removeVideo,
-  updateReelVideos,
 } from '../operations/videoOperations';
 import type { ReelSource } from '../reels/clipWindows';
-import {
-  applyCorrection,
-  listCameraVideos,
-  type Correction,
-} from '../videos/corrections';
 import type { VideoRef } from '../videos/model';
 import { queryKeys } from './queryKeys';
 import { useShowWriteError } from './useShowWriteError';
@@ -32,32 +31,12 @@ export function useMissingVideoIds(videos: VideoRef[]): string[] {
   return videos.filter((_, index) => missingFlags[index]).map(({ id }) => id);
 }
 
-interface CorrectionRequest {
-  videoId: string;
-  correction: Correction;
-  /** Whether the reel's other videos of the same camera get the correction too. */
-  isForCamera: boolean;
-}
-
 /** Each function offers Retry after a failed write, and calls `onStored` once the write succeeds. */
-export interface VideoEditor {
+interface VideoEditor {
   /** Shows the correction at once. */
   correctAlignment: (request: CorrectionRequest, onStored?: () => void) => void;
   removeVideo: (videoId: string) => void;
   prepareMarking: (onStored: () => void) => void;
-}
-
-function correctVideos(
-  videos: VideoRef[],
-  sessionStartedAt: string,
-  { videoId, correction, isForCamera }: CorrectionRequest,
-): VideoRef[] {
-  const video = videos.find(({ id }) => id === videoId);
-  if (video === undefined) {
-    return [];
-  }
-  const targets = isForCamera ? listCameraVideos(video, videos) : [video];
-  return applyCorrection(correction, video, targets, sessionStartedAt);
 }
 
 export function useVideoEditor({ reel, session }: ReelSource): VideoEditor {
@@ -89,13 +68,7 @@ export function useVideoEditor({ reel, session }: ReelSource): VideoEditor {
   return {
     correctAlignment(request, onStored) {
       showCorrection(request);
-      runWrite(
-        () =>
-          updateReelVideos(services, reel.id, stored =>
-            correctVideos(stored.videos, stored.session.startedAt, request),
-          ),
-        onStored,
-      );
+      runWrite(() => storeCorrection(services, reel.id, request), onStored);
     },
     removeVideo: videoId =>
       runWrite(() => removeVideo(services, { reelId: reel.id, videoId })),

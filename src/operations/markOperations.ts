@@ -27,7 +27,10 @@ export interface MarkLocation {
 
 export type MarkChanges = Partial<Pick<Mark, 'offsetMs' | 'tagId' | 'note'>>;
 
-export type MarkDraft = Pick<Mark, 'sessionId' | 'offsetMs' | 'tagId' | 'note'>;
+export type MarkDraft = Pick<
+  Mark,
+  'sessionId' | 'offsetMs' | 'tagId' | 'note' | 'videoRefId'
+>;
 
 /** Stores one mark. Throws a SessionError when the session is full. */
 export async function storeMark(
@@ -53,7 +56,7 @@ export function addMark(
     clock,
     idGenerator,
   }: MarkServices & Pick<Services, 'idGenerator'>,
-  { sessionId, offsetMs, tagId, note }: MarkDraft,
+  { sessionId, offsetMs, tagId, note, videoRefId }: MarkDraft,
 ): Promise<Mark> {
   return database.write(async transaction => {
     const record = await requireLiveRecord(transaction, sessionId);
@@ -64,6 +67,7 @@ export function addMark(
       tagId,
       note: note.trim(),
       origin: 'phone',
+      videoRefId,
     };
     return storeMark(transaction, record, newMark, clock.getTimeMs());
   });

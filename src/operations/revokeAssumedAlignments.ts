@@ -1,4 +1,4 @@
-import { setReelStep } from '../reels/edits';
+import { isReelEditable, setReelStep } from '../reels/edits';
 import { listReels, writeReel } from '../reels/store';
 import type { Transaction } from '../storage/Transaction';
 import { listVideos, writeVideo } from '../videos/store';
@@ -24,11 +24,10 @@ export async function revokeAssumedAlignments(
     });
   }
   for (const reel of await listReels(transaction, sessionId)) {
-    const isEditable = reel.state === 'draft' || reel.state === 'failed';
     const hasAssumedVideo = assumedVideos.some(video =>
       reel.videoRefIds.includes(video.id),
     );
-    if (isEditable && hasAssumedVideo && reel.step > 3) {
+    if (isReelEditable(reel) && hasAssumedVideo && reel.step > 3) {
       await writeReel(transaction, setReelStep(reel, 3));
     }
   }

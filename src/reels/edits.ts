@@ -25,6 +25,10 @@ export function setReelFields(
   return { ...reel, ...fields };
 }
 
+export function isReelEditable({ state }: Pick<Reel, 'state'>): boolean {
+  return state === 'draft' || state === 'failed';
+}
+
 /** Records the step at which the wizard resumes. A failed or finished reel becomes a draft again. */
 export function setReelStep(reel: Reel, step: ReelStep): Reel {
   return { ...reel, step, state: 'draft', failure: null };

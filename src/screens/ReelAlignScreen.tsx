@@ -24,7 +24,7 @@ export default function ReelAlignScreen({
       <ReelStepFallback
         step={3}
         result={result}
-        skeletonHeights={[playerHeight, 103, 64, 176]}
+        skeletonHeights={[playerHeight, 103, 64, 112]}
       />
     );
   }
@@ -55,8 +55,8 @@ export default function ReelAlignScreen({
   }
   return (
     <AlignStep
-      // The first watch marks to arrive start the check again, from one of them.
-      key={String(marks.some(({ origin }) => origin === 'watch'))}
+      // The first marks that were not made on a video start the check again, from one of them.
+      key={String(marks.some(mark => mark.videoRefId === undefined))}
       source={result.source}
       videos={videos}
       uncheckedVideos={uncheckedVideos}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import ReelStepFallback from '../components/ReelStepFallback';
 import { useReelSource } from '../hooks/useReelSource';
 import type { ScreenProps } from '../navigation/types';
+import { listUncheckedVideos } from '../videos/coverage';
+import ExportBlocked from './reelExport/ExportBlocked';
 import ExportDone from './reelExport/ExportDone';
 import ExportFailed from './reelExport/ExportFailed';
 import ExportOptions from './reelExport/ExportOptions';
@@ -25,16 +27,21 @@ export default function ReelExportScreen({
     );
   }
   const { source } = result;
-  const { state } = source.reel;
-  if (state === 'draft') {
-    return <ExportOptions source={source} reelExport={reelExport} />;
-  }
-  if (state === 'done') {
+  const { reel, session, marks, videos } = source;
+  if (reel.state === 'done') {
     return <ExportDone source={source} />;
   }
   // A reel stays `exporting` without a running export when its outcome could not be stored.
-  return state === 'exporting' && reelExport.isRunning ? (
-    <ExportProgress source={source} onCancel={reelExport.cancelExport} />
+  if (reel.state === 'exporting' && reelExport.isRunning) {
+    return (
+      <ExportProgress source={source} onCancel={reelExport.cancelExport} />
+    );
+  }
+  if (listUncheckedVideos(videos, session, marks).length > 0) {
+    return <ExportBlocked reelId={reelId} reason="unchecked" />;
+  }
+  return reel.state === 'draft' ? (
+    <ExportOptions source={source} reelExport={reelExport} />
   ) : (
     <ExportFailed source={source} reelExport={reelExport} />
   );

@@ -30,6 +30,8 @@ export const markSchema = z.object({
   tagId: z.string().nullable(),
   note: z.string().max(MAX_NOTE_LENGTH),
   origin: deviceSchema,
+  /** The video that the mark was made on. Absent when its time comes from a device's clock. */
+  videoRefId: z.string().optional(),
 });
 export type Mark = z.infer<typeof markSchema>;
 

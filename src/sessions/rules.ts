@@ -123,7 +123,7 @@ export function assignMarksToSession(
 ): Mark[] {
   const startMs = Date.parse(session.startedAt);
   return marks
-    .map(({ id, timestamp, tagId, note, origin }) => ({
+    .map(({ id, timestamp, tagId, note, origin, videoRefId }) => ({
       id,
       sessionId: session.id,
       timestamp,
@@ -131,6 +131,7 @@ export function assignMarksToSession(
       tagId,
       note,
       origin,
+      ...(videoRefId !== undefined && { videoRefId }),
     }))
     .sort(compareMarks);
 }

@@ -7,7 +7,6 @@ import type { PlaybackController } from '../../components/scrubPlayer/PlaybackCo
 import { useReelEditor } from '../../hooks/useReelEditor';
 import type { ReelSource } from '../../reels/clipWindows';
 import { setReelStep } from '../../reels/edits';
-import { listCoveredMarks } from '../../videos/coverage';
 import type { VideoRef } from '../../videos/model';
 
 interface AlignFooterProps {
@@ -16,6 +15,8 @@ interface AlignFooterProps {
   uncheckedVideos: VideoRef[];
   /** The videos that a confirmation of `video` applies to. */
   confirmedVideos: VideoRef[];
+  /** Set while nothing but aligning `video` by hand can lead on. */
+  isAlignmentRequired: boolean;
   controller: PlaybackController;
   /** Undefined when the selected mark is outside the video. */
   markPositionMs: number | undefined;
@@ -27,10 +28,11 @@ interface AlignFooterProps {
 
 /** Leads through each video that needs a check, and then to the clips. */
 export default function AlignFooter({
-  source: { reel, session, marks, videos },
+  source: { reel, marks },
   video,
   uncheckedVideos,
   confirmedVideos,
+  isAlignmentRequired,
   controller,
   markPositionMs,
   onShowMark,
@@ -60,8 +62,17 @@ export default function AlignFooter({
     }
   }
 
-  if (isUnchecked && video.createdAt === null) {
+  if (marks.length === 0) {
     return <Button label={t('common.continue')} disabled />;
+  }
+  if (isAlignmentRequired) {
+    return (
+      <Button
+        label={t('reelAlign.alignToFrame')}
+        icon="crosshair"
+        onPress={onAlignToFrame}
+      />
+    );
   }
   // On any other frame, "Looks right" would confirm an alignment that is not on screen.
   if (isUnchecked && (isPausedOffMark || markPositionMs === undefined)) {
@@ -89,13 +100,9 @@ export default function AlignFooter({
       />
     );
   }
-  const hasClips = videos.some(
-    other => listCoveredMarks(other, session, marks).length > 0,
-  );
   return (
     <Button
       label={nextVideo ? t('reelAlign.checkNext') : t('common.continue')}
-      disabled={!nextVideo && !hasClips}
       onPress={openNextVideoOrClips}
     />
   );

@@ -16,6 +16,7 @@ import {
   listConfirmedTargets,
   type Correction,
 } from '../../videos/corrections';
+import { listCoveredMarks } from '../../videos/coverage';
 import type { StartTimeSource, VideoRef } from '../../videos/model';
 import AddMarkAction from './AddMarkAction';
 import AlignFooter from './AlignFooter';
@@ -53,11 +54,29 @@ export default function AlignStep({
   const layoutRef = useRef({ viewportHeight: 0, controlsBottom: 0 });
   const cameraVideos = listCameraVideos(video, videos);
   const clipWindow = selection?.clipWindow;
+  const isUnchecked = uncheckedVideos.includes(video);
+  const isAlignmentRequired = isUnchecked
+    ? video.createdAt === null
+    : uncheckedVideos.length === 0 &&
+      videos.every(
+        other =>
+          listCoveredMarks(other, source.session, source.marks).length === 0,
+      );
+  const isAlignButtonInFooter = isUnchecked || isAlignmentRequired;
 
   function correctVideo(correction: Correction, onStored?: () => void): void {
     // The default mark depends on the alignment, and must not change under the user.
     selectMark(selection?.mark.id ?? null);
-    correctAlignment({ videoId: video.id, correction, isForCamera }, onStored);
+    correctAlignment(
+      {
+        videoId: video.id,
+        correction,
+        isForCamera,
+        // A correction made on a clock's mark measures that clock, which the marks made on a video do not use.
+        shouldKeepVideoMarks: selection?.mark.videoRefId === undefined,
+      },
+      onStored,
+    );
   }
 
   function alignToFrame(): void {
@@ -76,7 +95,7 @@ export default function AlignStep({
     editReel(reel => setReelStep(reel, 3));
   }
 
-  /** Falls back to the video's first mark when the selected one is outside it. */
+  /** Falls back to the default mark when the selected one is outside it. */
   function showMark(): void {
     if (clipWindow) {
       controller.showFrame(clipWindow.positionMs);
@@ -93,7 +112,7 @@ export default function AlignStep({
     }
   }
 
-  /** On a small phone, brings "This frame is the mark" into view. */
+  /** On a small phone, brings the mark's controls into view. */
   function scrollToControls(): void {
     const { viewportHeight, controlsBottom } = layoutRef.current;
     const y = Math.max(0, controlsBottom - viewportHeight);
@@ -120,6 +139,7 @@ export default function AlignStep({
             video,
             isForCamera ? cameraVideos : [video],
           )}
+          isAlignmentRequired={isAlignmentRequired}
           controller={controller}
           markPositionMs={clipWindow?.positionMs}
           onShowMark={showMark}
@@ -163,7 +183,7 @@ export default function AlignStep({
               video={video}
               onSelectMark={selectMark}
               onNudge={deltaMs => correctVideo({ type: 'nudge', deltaMs })}
-              onAlignToFrame={alignToFrame}
+              onAlignToFrame={isAlignButtonInFooter ? undefined : alignToFrame}
             />
           )}
         </View>

@@ -22,7 +22,8 @@ interface MarkControlsProps {
   video: VideoRef;
   onSelectMark: (markId: string) => void;
   onNudge: (deltaMs: number) => void;
-  onAlignToFrame: () => void;
+  /** Without it, the button is left out. */
+  onAlignToFrame?: () => void;
 }
 
 /** Steps through the marks, and moves them all by a nudge or to the frame on screen. */
@@ -94,14 +95,16 @@ export default function MarkControls({
         />
       </View>
       <NudgeRow video={video} onNudge={onNudge} />
-      <Button
-        label={t('reelAlign.alignToFrame')}
-        icon="crosshair"
-        variant="tonal"
-        isCompact
-        onPress={onAlignToFrame}
-        style={styles.alignButton}
-      />
+      {onAlignToFrame && (
+        <Button
+          label={t('reelAlign.alignToFrame')}
+          icon="crosshair"
+          variant="tonal"
+          isCompact
+          onPress={onAlignToFrame}
+          style={styles.alignButton}
+        />
+      )}
       {isListOpen && (
         <MarkListSheet
           source={source}

@@ -6,7 +6,7 @@ import {
   type ReelSource,
 } from '../../reels/clipWindows';
 import type { Mark } from '../../sessions/model';
-import { computeVideoOffsetMs, listCoveredMarks } from '../../videos/coverage';
+import { computeVideoOffsetMs } from '../../videos/coverage';
 import type { VideoRef } from '../../videos/model';
 
 export interface SelectedMark {
@@ -16,18 +16,20 @@ export interface SelectedMark {
   clipWindow: ClipWindow | undefined;
 }
 
-/** Prefers a watch mark, because one made while watching the video looks right under any alignment. */
+/** Returns the video's first mark. A check skips the marks made on a video, which look right under any alignment. */
 function findDefaultMark(
   { session, marks }: ReelSource,
   video: VideoRef,
 ): Mark | undefined {
+  const clockMarks = marks.filter(mark => mark.videoRefId === undefined);
+  const candidates =
+    video.alignmentState === 'unconfirmed' && clockMarks.length > 0
+      ? clockMarks
+      : marks;
   const videoOffsetMs = computeVideoOffsetMs(video, session);
   return (
-    listCoveredMarks(video, session, marks).find(
-      ({ origin }) => origin === 'watch',
-    ) ??
-    marks.find(({ offsetMs }) => offsetMs >= videoOffsetMs) ??
-    marks[0]
+    candidates.find(({ offsetMs }) => offsetMs >= videoOffsetMs) ??
+    candidates[0]
   );
 }
 

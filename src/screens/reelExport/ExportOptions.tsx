@@ -7,7 +7,6 @@ import type { ReelSource } from '../../reels/clipWindows';
 import { setReelFields } from '../../reels/edits';
 import { listExportFiles } from '../../reels/exportFiles';
 import { spacing } from '../../theme';
-import { listUncheckedVideos } from '../../videos/coverage';
 import ExportBlocked from './ExportBlocked';
 import ExportLayout from './ExportLayout';
 import { formatFileSize } from './exportText';
@@ -29,8 +28,7 @@ export default function ExportOptions({
   reelExport,
 }: ExportOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const { reel, session, marks, videos } = source;
-  const { id: reelId, exportMode: selectedMode } = reel;
+  const { id: reelId, exportMode: selectedMode } = source.reel;
   const { editReel } = useReelEditor(reelId);
   const filesByMode = useMemo(
     () => ({
@@ -42,9 +40,6 @@ export default function ExportOptions({
   const files = filesByMode[selectedMode];
   const [firstFile] = files;
 
-  if (listUncheckedVideos(videos, session, marks).length > 0) {
-    return <ExportBlocked reelId={reelId} reason="unchecked" />;
-  }
   if (firstFile === undefined) {
     return <ExportBlocked reelId={reelId} reason="empty" />;
   }
