@@ -18,3 +18,11 @@ it('creates no Intl.NumberFormat for a new mark count', () => {
   i18n.t('common.markCount', { count: 1001 });
   expect(constructorSpy).not.toHaveBeenCalled();
 });
+
+it('creates no Intl.NumberFormat for a text with several values', () => {
+  const constructorSpy = jest.spyOn(Intl, 'NumberFormat');
+  expect(i18n.t('reelAlign.notCovered', { number: 1001, count: 2000 })).toBe(
+    '1,001 of 2,000 · Not in this video',
+  );
+  expect(constructorSpy).not.toHaveBeenCalled();
+});

@@ -197,6 +197,14 @@ describe('the reel', () => {
     await expectText('Exclude 2 clips to fit 15 s');
   });
 
+  it('leads from a length that cannot be reached to the tags', async () => {
+    const marks = createMarksAt(10, 20, 30, 40, 50, 60, 70, 80, 90, 100, 110);
+    await openClipsStep({ marks, reel: { targetDurationSec: 15 } });
+    await pressButton(/^Length/);
+    await pressButton('Exclude clips by tag');
+    await expectText('Include by tag');
+  });
+
   it('moves the chosen clip to the end', async () => {
     await openClipsStep();
     await pressButton('Order');

@@ -6,7 +6,7 @@ export const SAMPLE_DURATION_SEC = 120;
 /** The capture date stored in the file. The preview overwrites it with a string of equal length. */
 export const PLACEHOLDER_CAPTURE_DATE = '2000-01-01T00:00:00.000+0000';
 
-export interface SampleEvent {
+interface SampleEvent {
   timeSec: number;
   tagName: string;
   note: string;

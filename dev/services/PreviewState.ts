@@ -10,7 +10,7 @@ export interface Faults {
 }
 
 /** A file that the app saved to the photo library or handed to the share sheet. */
-export interface OutputFile {
+interface OutputFile {
   destination: 'Saved' | 'Shared';
   fileName: string;
   url: string;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 export type Rgb = [red: number, green: number, blue: number];
 
-export interface DecodedVideo {
+interface DecodedVideo {
   width: number;
   height: number;
   durationSec: number;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createStylesHook } from '../theme';
+import { createStylesHook, radius } from '../theme';
 import VideoThumbnail from './VideoThumbnail';
 
 interface CardPosterProps {
@@ -34,7 +34,7 @@ const useStyles = createStylesHook(colors =>
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',
-      borderRadius: 12,
+      borderRadius: radius.thumbnail,
       backgroundColor: colors.surfaceVariant,
     },
     large: { width: 100, height: 68 },

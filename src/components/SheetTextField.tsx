@@ -4,7 +4,13 @@ import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePortalText } from '../hooks/usePortalText';
-import { createStylesHook, spacing, typography, useTheme } from '../theme';
+import {
+  createStylesHook,
+  radius,
+  spacing,
+  typography,
+  useTheme,
+} from '../theme';
 import AppText from './AppText';
 import SheetField from './SheetField';
 
@@ -93,7 +99,7 @@ const useStyles = createStylesHook(colors =>
       minHeight: 52,
       paddingHorizontal: spacing.md,
       paddingVertical: 12,
-      borderRadius: 14,
+      borderRadius: radius.control,
       borderWidth: 2,
       borderColor: 'transparent',
       outlineWidth: 0,

@@ -7,7 +7,7 @@ export interface SnackbarMessage {
   isPersistent?: boolean;
 }
 
-export type ShowSnackbar = (message: SnackbarMessage) => void;
+type ShowSnackbar = (message: SnackbarMessage) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 

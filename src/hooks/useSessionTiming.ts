@@ -23,6 +23,8 @@ export function useSessionTiming({
       : formatCoarseDuration(durationMs);
   return {
     durationMs,
-    timingText: `${formatDateTime(session.startedAt, clock)} · ${durationText}`,
+    timingText: [formatDateTime(session.startedAt, clock), durationText].join(
+      t('common.separator'),
+    ),
   };
 }

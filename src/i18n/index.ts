@@ -17,3 +17,9 @@ void i18n.init({
   // Nothing is rendered as HTML.
   interpolation: { escapeValue: false },
 });
+
+// The built-in formatter caches by all of a call's values, so most calls would construct an Intl.NumberFormat.
+const numberFormat = new Intl.NumberFormat(i18n.language);
+i18n.services.formatter?.add('number', (value: number) =>
+  numberFormat.format(value),
+);

@@ -5,7 +5,7 @@ import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 // date-fns `format` applies the time zone, so durations are built from its unit conversions.
 // Every function here truncates and never rounds up.
 
-export interface DurationParts {
+interface DurationParts {
   hours: number;
   minutes: number;
   seconds: number;

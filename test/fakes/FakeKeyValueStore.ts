@@ -4,9 +4,9 @@ import {
   type KeyValueStore,
 } from '../../src/storage/KeyValueStore';
 
-export type StoreMethod = keyof KeyValueStore;
+type StoreMethod = keyof KeyValueStore;
 
-export interface StoreCall {
+interface StoreCall {
   method: StoreMethod;
   keys: string[];
 }

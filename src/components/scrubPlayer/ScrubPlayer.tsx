@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Video, { type VideoRef as PlayerRef } from 'react-native-video';
 import { useServices } from '../../context/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, radius, spacing } from '../../theme';
 import { clamp } from '../../utils/clamp';
 import { createPlayerSource } from '../../utils/createPlayerSource';
@@ -58,13 +59,16 @@ export default function ScrubPlayer({
   const { assetUri } = controller;
   const isFocused = useIsFocused();
   const [failedAssetUri, setFailedAssetUri] = useState<string | null>(null);
+  const errorText =
+    failedAssetUri === assetUri ? t('reelAlign.player.error') : undefined;
+  useAnnouncement(errorText);
 
-  if (failedAssetUri === assetUri) {
+  if (errorText !== undefined) {
     return (
       <View role="alert" style={[styles.frame, styles.error, { height }]}>
         <Icon name="error" color="onVideo" />
         <AppText variant="bodySmall" color="onVideo" isCentered>
-          {t('reelAlign.player.error')}
+          {errorText}
         </AppText>
       </View>
     );

@@ -2,10 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { formatPreciseOffset } from '../../utils/formatOffset';
+import { getAdjustableProps } from '../adjustableProps';
 import type { PlaybackController } from './PlaybackController';
 import { usePlaybackState } from './usePlayback';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Drag {
   /** The pointer's distance from the slider's left edge, and its change since the last event. */
@@ -51,19 +50,14 @@ export default function ScrubSlider({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
-        aria-label={label}
+        {...getAdjustableProps(
+          label,
+          formatPreciseOffset(positionMs),
+          direction => controller.showFrame(positionMs + direction * stepMs),
+        )}
         aria-valuemin={0}
         aria-valuemax={controller.durationMs}
         aria-valuenow={positionMs}
-        aria-valuetext={formatPreciseOffset(positionMs)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          controller.showFrame(
-            positionMs + (actionName === 'increment' ? stepMs : -stepMs),
-          )
-        }
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={{ height }}
       >

@@ -20,6 +20,8 @@ export const common = {
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   number: '{{value, number}}',
+  percent: '{{value}}%',
+  separator: ' · ',
   seconds: '{{value}} s',
   markCount_one: '{{count, number}} mark',
   markCount_other: '{{count, number}} marks',

@@ -22,6 +22,7 @@ export const reelAlign = {
     headerEndUtc: 'the time the recording stopped',
     headerEndLocal: 'the time the recording stopped',
     photoLibrary: 'the date in your photo library',
+    estimate: 'an estimated start',
   },
   coverage_one:
     '{{coveredCount, number}} of {{count, number}} mark is in this video',
@@ -52,8 +53,8 @@ export const reelAlign = {
   },
   previousMark: 'Previous mark',
   nextMark: 'Next mark',
-  clipRange: '{{number}} of {{count}} · {{start}}–{{end}}',
-  notCovered: '{{number}} of {{count}} · Not in this video',
+  clipRange: '{{number, number}} of {{count, number}} · {{start}}–{{end}}',
+  notCovered: '{{number, number}} of {{count, number}} · Not in this video',
   nudgeEarlier: 'Move marks {{seconds}} s earlier',
   nudgeLater: 'Move marks {{seconds}} s later',
   offset: 'Correction {{offset}}',

@@ -4,7 +4,7 @@ export const reelClips = {
   preview: {
     time: '{{position}} / {{duration}}',
     position: 'Position in the reel',
-    positionValue: 'Clip {{number}} of {{count}}',
+    positionValue: 'Clip {{number, number}} of {{count, number}}',
     mute: 'Mute the reel',
     unmute: 'Turn the sound on',
   },
@@ -114,6 +114,7 @@ export const reelClips = {
     current: 'Your reel is {{duration}} long',
     excess_one: 'Exclude {{count, number}} clip to fit {{seconds}} s',
     excess_other: 'Exclude {{count, number}} clips to fit {{seconds}} s',
+    excludeByTag: 'Exclude clips by tag',
     excessMessage:
       'With every clip at its shortest, your reel is {{duration}} long.',
   },
@@ -129,7 +130,7 @@ export const reelClips = {
   order: {
     title: 'Clip order',
     reset: 'Back to time order',
-    clip: 'Clip {{number}}: {{clip}}',
+    clip: 'Clip {{number, number}}: {{clip}}',
     message: 'Choose a clip, then move it.',
     first: 'First',
     earlier: 'Earlier',

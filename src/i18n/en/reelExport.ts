@@ -17,7 +17,6 @@ export const reelExport = {
   },
   progress: {
     label: 'Export progress',
-    percent: '{{value}}%',
     single: 'Exporting your reel',
     several: 'Exporting {{number}} of {{total}}',
     keepOpen: 'Keep Tapreel open.',

@@ -14,6 +14,7 @@ import { useSession } from '../../hooks/useSessions';
 import { useSessionVideos } from '../../hooks/useSessionVideos';
 import type { Reel } from '../../reels/model';
 import { radius, spacing } from '../../theme';
+import { getPosterPositionMs } from '../../videos/inspectVideo';
 
 export default function DraftCard({
   reel,
@@ -34,7 +35,10 @@ export default function DraftCard({
     <Card style={styles.card}>
       <Touchable onPress={() => openReel(reel)} style={styles.content}>
         <CardPoster
-          frame={{ assetUri: video.assetUri, positionMs: video.durationMs / 2 }}
+          frame={{
+            assetUri: video.assetUri,
+            positionMs: getPosterPositionMs(video),
+          }}
         />
         <View style={styles.text}>
           <AppText

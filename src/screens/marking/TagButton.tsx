@@ -57,7 +57,7 @@ export default memo(function TagButton({
         {name}
       </AppText>
       <AppText variant="caption" isTabular>
-        {markCount}
+        {t('common.number', { value: markCount })}
       </AppText>
     </Touchable>
   );

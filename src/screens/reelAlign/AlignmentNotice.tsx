@@ -26,7 +26,7 @@ export default function AlignmentNotice({
   const isScreenTall = useIsScreenTall();
   const status = getAlignmentStatus(video, session);
   const values = {
-    source: t(`reelAlign.source.${video.startTimeSource ?? 'captureDate'}`),
+    source: t(`reelAlign.source.${video.startTimeSource ?? 'estimate'}`),
     coverage: t('reelAlign.coverage', { coveredCount, count: marks.length }),
     time: formatDateTime(
       formatTimestamp(computeAlignedStartMs(video, session.startedAt)),

@@ -68,7 +68,7 @@ export default function MarkListSheet({
               color="onSurfaceVariant"
               numberOfLines={1}
             >
-              {details.join(' · ')}
+              {details.join(t('common.separator'))}
             </AppText>
           )}
         </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
-import { createStylesHook, MIN_TARGET_SIZE } from '../../theme';
+import { createStylesHook, MIN_TARGET_SIZE, radius } from '../../theme';
 
 /** Four buttons and the correction share one row, which larger text would overflow. */
 export const MAX_NUDGE_FONT_SCALE = 1.2;
@@ -54,7 +54,7 @@ const useStyles = createStylesHook(colors =>
       minHeight: MIN_TARGET_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: 14,
+      borderRadius: radius.control,
       backgroundColor: colors.surfaceVariant,
     },
   }),

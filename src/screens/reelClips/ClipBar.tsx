@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { findClipIndex } from '../../reels/planQueries';
 import type { RenderPlan } from '../../reels/RenderPlan';
 import { createStylesHook, MIN_TARGET_SIZE, radius } from '../../theme';
-import { getAdjustableProps } from './adjustableProps';
+import { getAdjustableProps } from '../../components/adjustableProps';
 import { BAR_HEIGHT, buildClipBarPaths } from './clipBarPaths';
 import { usePreviewValue } from './preview/usePreview';
 import type { ClipEditor } from './useClipEditor';

@@ -104,6 +104,7 @@ export default function ClipsStep({
           sheetName={sheetName}
           joinMarkId={joinMarkId}
           visibleTopHeight={sheetTop}
+          onOpenSheet={openSheet}
           onClose={() => setSheetName(null)}
         />
       )}

@@ -16,7 +16,7 @@ import {
   radius,
   spacing,
 } from '../../theme';
-import { getAdjustableProps } from './adjustableProps';
+import { getAdjustableProps } from '../../components/adjustableProps';
 import type { CropAxis } from './cropGeometry';
 
 const STEP_BUTTONS = {
@@ -67,7 +67,7 @@ export default function CropHandles({
           <View
             {...getAdjustableProps(
               t('reelClips.crop.label'),
-              `${Math.round(value * 100)}%`,
+              t('common.percent', { value: Math.round(value * 100) }),
               onStep,
             )}
             style={styles.surface}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 
 export interface Problem {
@@ -17,6 +18,7 @@ export default function ProblemView({
   message,
   action,
 }: Problem): ReactElement {
+  useAnnouncement(title);
   return (
     <View role="alert" style={styles.container}>
       <Icon name="videoOff" color="onSurfaceVariant" />

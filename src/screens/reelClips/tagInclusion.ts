@@ -3,7 +3,7 @@ import { setTagIncluded } from '../../reels/edits';
 import type { Clip, Reel } from '../../reels/model';
 import type { Tag } from '../../tags/model';
 
-export interface TagInclusion {
+interface TagInclusion {
   tagId: string | null;
   markCount: number;
   includedCount: number;

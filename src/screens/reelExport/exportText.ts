@@ -9,7 +9,7 @@ export function formatFileSize(t: TFunction, sizeBytes: number): string {
 }
 
 export function formatPercent(t: TFunction, fraction: number): string {
-  return t('reelExport.progress.percent', {
+  return t('common.percent', {
     value: Math.floor(fraction * 100),
   });
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import SheetField from '../../components/SheetField';
 import SheetTextField from '../../components/SheetTextField';
-import { createStylesHook, spacing } from '../../theme';
+import { createStylesHook, radius, spacing } from '../../theme';
 import { clamp } from '../../utils/clamp';
 import { formatPreciseOffset } from '../../utils/formatOffset';
 import { formatTimeInput, parseTimeInput, type TimeInput } from './timeInput';
@@ -98,7 +98,7 @@ const useStyles = createStylesHook(colors =>
     nudges: {
       flexDirection: 'row',
       paddingVertical: 2,
-      borderRadius: 14,
+      borderRadius: radius.control,
       backgroundColor: colors.surfaceVariant,
     },
   }),

@@ -11,6 +11,7 @@ import { useSessionVideos } from '../../hooks/useSessionVideos';
 import type { Reel } from '../../reels/model';
 import { createStylesHook, radius, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/formatDate';
+import { getPosterPositionMs } from '../../videos/inspectVideo';
 import { formatDuration } from '../../utils/formatOffset';
 
 interface ReelCardProps {
@@ -30,7 +31,10 @@ export default function ReelCard({ reel, style }: ReelCardProps): ReactElement {
   );
   const poster =
     outputs[0]?.poster ??
-    (video && { assetUri: video.assetUri, positionMs: video.durationMs / 2 });
+    (video && {
+      assetUri: video.assetUri,
+      positionMs: getPosterPositionMs(video),
+    });
   const isDone = state === 'done';
   return (
     <Card onPress={() => openReel(reel)} style={[styles.card, style]}>

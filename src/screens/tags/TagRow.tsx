@@ -55,7 +55,11 @@ export default function TagRow({
             {countText}
             {tag.preSec !== null &&
               tag.postSec !== null &&
-              ` · ${t('common.clipWindow', { preSec: tag.preSec, postSec: tag.postSec })}`}
+              t('common.separator') +
+                t('common.clipWindow', {
+                  preSec: tag.preSec,
+                  postSec: tag.postSec,
+                })}
           </AppText>
         </View>
         <Icon name="watch" size={18} color="onSurfaceVariant" />

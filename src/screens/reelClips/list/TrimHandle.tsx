@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { createStylesHook, MIN_TARGET_SIZE, radius } from '../../../theme';
 import { formatPreciseOffset } from '../../../utils/formatOffset';
-import { getAdjustableProps } from '../adjustableProps';
+import { getAdjustableProps } from '../../../components/adjustableProps';
 import type { TrimEdge } from './trimRanges';
 
 export const HANDLE_WIDTH = 14;

@@ -95,7 +95,7 @@ const DRIFT_TOLERANCE_MS = 80;
 /** A player that is further than this outside its clip has missed a seek. */
 const CLIP_RANGE_TOLERANCE_MS = 1000;
 
-export type DriftCorrection =
+type DriftCorrection =
   | { type: 'none' }
   | { type: 'moveClock'; frame: number }
   | { type: 'seekPlayer' };

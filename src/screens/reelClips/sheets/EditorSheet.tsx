@@ -21,11 +21,11 @@ interface EditorSheetSwitchProps extends EditorSheetProps {
   sheetName: SheetName;
   /** A mark of the clip whose transition is being chosen. */
   joinMarkId: string | null;
+  onOpenSheet: (name: SheetName) => void;
 }
 
 const TOOL_SHEETS = {
   shape: ShapeSheet,
-  length: LengthSheet,
   tags: TagsSheet,
   timing: TimingSheet,
   order: OrderSheet,
@@ -35,8 +35,14 @@ const TOOL_SHEETS = {
 export default function EditorSheet({
   sheetName,
   joinMarkId,
+  onOpenSheet,
   ...sheetProps
 }: EditorSheetSwitchProps): ReactElement | null {
+  if (sheetName === 'length') {
+    return (
+      <LengthSheet {...sheetProps} onOpenTags={() => onOpenSheet('tags')} />
+    );
+  }
   if (sheetName !== 'transition') {
     const SelectedSheet = TOOL_SHEETS[sheetName];
     return <SelectedSheet {...sheetProps} />;

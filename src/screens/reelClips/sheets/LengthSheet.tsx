@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { setTargetDuration } from '../../../reels/edits';
 import { TARGET_DURATIONS_SEC } from '../../../reels/model';
@@ -11,13 +12,32 @@ import type { EditorSheetProps } from './EditorSheet';
 import OptionTile from './OptionTile';
 import ToolSheet from './ToolSheet';
 
+interface LengthSheetProps extends EditorSheetProps {
+  onOpenTags: () => void;
+}
+
 export default function LengthSheet({
   editor,
+  onOpenTags,
   ...sheetProps
-}: EditorSheetProps): ReactElement {
+}: LengthSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ToolSheet {...sheetProps} title={t('reelClips.length.title')}>
+    <ToolSheet
+      {...sheetProps}
+      title={t('reelClips.length.title')}
+      footer={
+        editor.excessClipCount > 0 && (
+          <Button
+            label={t('reelClips.length.excludeByTag')}
+            icon="tag"
+            variant="tonal"
+            isCompact
+            onPress={onOpenTags}
+          />
+        )
+      }
+    >
       <View role="radiogroup" style={styles.row}>
         {TARGET_DURATIONS_SEC.map(durationSec => (
           <OptionTile

@@ -64,7 +64,7 @@ export default function OrderStrip({
         />
         <View style={styles.number}>
           <AppText variant="labelSmall" color="onVideo" isTabular>
-            {index + 1}
+            {t('common.number', { value: index + 1 })}
           </AppText>
         </View>
         <View style={styles.tag}>

@@ -6,6 +6,7 @@ import TitleAction from './TitleAction';
 
 interface ToolSheetProps extends Omit<EditorSheetProps, 'editor'> {
   title: string;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
