@@ -37,7 +37,7 @@ async function openReelMarkedOnVideo(): Promise<TestServices> {
 
 async function syncWatchMark(services: TestServices): Promise<void> {
   await act(() => ingestWatchMessages(services, [createMarkMessage(50_000)]));
-  await expectText('New marks have arrived');
+  await expectText('The alignment needs a check');
 }
 
 it('disables Continue in step 4', async () => {
@@ -69,7 +69,7 @@ it('removes Retry from a failed export', async () => {
       videos.map(video => ({ ...video, alignmentState: 'unconfirmed' })),
     ),
   );
-  await expectText('New marks have arrived');
+  await expectText('The alignment needs a check');
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 

@@ -1,4 +1,6 @@
 import { openClipsStep } from '../../e2e/support/reelWizard';
+import { editStoredData } from '../../e2e/support/storedData';
+import { listAllVideos, writeVideo } from '../../src/videos/store';
 import { test } from './capture';
 
 test('step 1 loading and unreadable', async ({ preview, capture }) => {
@@ -36,3 +38,28 @@ for (const [state, fault] of Object.entries({
     }
   });
 }
+
+test('steps 4 and 5 with an unchecked video', async ({
+  page,
+  preview,
+  capture,
+}) => {
+  await openClipsStep(preview);
+  await preview.pressButton('Continue');
+  await preview.getButton('Export').waitFor();
+  await editStoredData(page, database =>
+    database.write(async transaction => {
+      for (const video of await listAllVideos(transaction)) {
+        await writeVideo(transaction, {
+          ...video,
+          alignmentState: 'unconfirmed',
+        });
+      }
+    }),
+  );
+  await preview.pressButton(/Continue your reel/);
+  await preview.getButton('Check alignment').waitFor();
+  await capture('export-unchecked');
+  await preview.pressButton('Back');
+  await capture('clips-unchecked');
+});

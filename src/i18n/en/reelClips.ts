@@ -27,8 +27,8 @@ export const reelClips = {
       action: 'Pick it again',
     },
     unchecked: {
-      title: 'New marks have arrived',
-      message: 'Check that they line up with your video. Your edits are kept.',
+      title: 'The alignment needs a check',
+      message: 'Your marks or videos have changed. Your edits are kept.',
       action: 'Check alignment',
     },
     nothingIncluded: {
