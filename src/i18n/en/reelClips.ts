@@ -28,7 +28,7 @@ export const reelClips = {
     },
     unchecked: {
       title: 'The alignment needs a check',
-      message: 'Your marks or videos have changed. Your edits are kept.',
+      message: 'Marks or videos changed. Your edits are kept.',
       action: 'Check alignment',
     },
     nothingIncluded: {

@@ -112,7 +112,7 @@ export default function AlignStep({
     }
   }
 
-  /** On a small phone, brings the mark's controls into view. */
+  /** On a small phone, brings the card's align button into view. */
   function scrollToControls(): void {
     const { viewportHeight, controlsBottom } = layoutRef.current;
     const y = Math.max(0, controlsBottom - viewportHeight);
@@ -154,7 +154,7 @@ export default function AlignStep({
         marks={positionedMarks}
         clipRange={clipWindow}
         onPlay={playFromPlayhead}
-        onScrubStart={scrollToControls}
+        onScrubStart={isAlignButtonInFooter ? undefined : scrollToControls}
       >
         <VideoPill videos={videos} video={video} onSelect={onSelectVideo} />
       </VideoScrubber>
