@@ -1,7 +1,21 @@
+import { expect, type Preview } from '../../e2e/support/preview';
 import { openClipsStep } from '../../e2e/support/reelWizard';
-import { editStoredData } from '../../e2e/support/storedData';
+import { editStoredData, readStoredData } from '../../e2e/support/storedData';
+import { listUnfinishedReels, readReel } from '../../src/reels/store';
 import { listAllVideos, writeVideo } from '../../src/videos/store';
 import { test } from './capture';
+
+/** Waits for the write, because a reload before it would resume the draft at step 4. */
+async function storeDraftAtExportStep(preview: Preview): Promise<void> {
+  await openClipsStep(preview);
+  await preview.pressButton('Continue');
+  const readDraft = () =>
+    readStoredData(preview.page, async reader => {
+      const [draft] = await listUnfinishedReels(reader);
+      return draft && readReel(reader, draft.id);
+    });
+  await expect.poll(readDraft).toMatchObject({ step: 5 });
+}
 
 test('step 1 loading and unreadable', async ({ preview, capture }) => {
   await preview.getVisibleText('6 on watch').waitFor();
@@ -23,9 +37,7 @@ for (const [state, fault] of Object.entries({
   'read-error': 'Fail reads',
 })) {
   test(`steps 2 to 5, ${state}`, async ({ page, preview, capture }) => {
-    await openClipsStep(preview);
-    await preview.pressButton('Continue');
-    await preview.getButton('Export').waitFor();
+    await storeDraftAtExportStep(preview);
     await page.reload();
     const draftButton = preview.getButton(/Continue your reel/);
     await draftButton.waitFor();
@@ -44,9 +56,7 @@ test('steps 4 and 5 with an unchecked video', async ({
   preview,
   capture,
 }) => {
-  await openClipsStep(preview);
-  await preview.pressButton('Continue');
-  await preview.getButton('Export').waitFor();
+  await storeDraftAtExportStep(preview);
   await editStoredData(page, database =>
     database.write(async transaction => {
       for (const video of await listAllVideos(transaction)) {

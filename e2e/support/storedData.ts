@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { deleteSessions } from '../../src/operations/deleteSessions';
 import { listSessions } from '../../src/sessions/store';
 import { createDatabase, type Database } from '../../src/storage/Database';
+import type { Reader } from '../../src/storage/Transaction';
 import { systemClock } from '../../src/utils/Clock';
 import { FakeFileStore } from '../../test/fakes/FakeFileStore';
 import { FakeKeyValueStore } from '../../test/fakes/FakeKeyValueStore';
@@ -48,6 +49,14 @@ export async function editStoredData(
   await applyEdit(page, editData);
   await page.reload();
   await homeTile.waitFor();
+}
+
+export async function readStoredData<Result>(
+  page: Page,
+  readData: (reader: Reader) => Promise<Result>,
+): Promise<Result> {
+  const keyValueStore = new FakeKeyValueStore(await exchangeEntries(page, {}));
+  return createDatabase(keyValueStore).read(readData);
 }
 
 /** Deletes every session without telling the running app. */
